@@ -1,0 +1,136 @@
+import { AppError, toAppError } from '../../domain/errors';
+import type { Graph, Shape, TensorType } from '../../domain/graph/graph';
+import type { ComputeSession, DownloadRequest, Program, Tensor } from '../../domain/ports/compute';
+import type { LruCache } from '../compute/lru-cache';
+import { PendingOperations } from '../compute/pending-operations';
+import { planConcatRows, planSliceRows, type RowCopyPlan } from '../compute/row-copies';
+import { orderInputs, validateDownload, validateUpload, viewBytes } from '../compute/tensor-layout';
+import { getGraphKey } from '../onnx/graph-key';
+import { compileGraph, type CompiledGraph } from './compile-graph';
+import { CpuTensor } from './cpu-tensor';
+import type { GraphRunner, RunRequest } from './graph-runner';
+import { isMemoryShared, type HostMemoryPool } from './host-memory';
+import type { RunnerPool } from './runner-pool';
+
+/** Kept between sessions: enough for the next preview. */
+const MAX_IDLE_BYTES = 64 * 2 ** 20;
+
+/** Runs each enqueued task as soon as its inputs are ready and a runner is free. */
+export class CpuSession implements ComputeSession {
+  readonly kind = 'cpu';
+  readonly concurrency: number;
+  private readonly operations = new PendingOperations();
+
+  constructor(
+    private readonly runners: RunnerPool,
+    private readonly memory: HostMemoryPool,
+    private readonly compiledGraphs: LruCache<string, CompiledGraph>,
+  ) {
+    this.concurrency = runners.size;
+  }
+
+  async compile<Output extends string>(graph: Graph): Promise<Program<Output>> {
+    try {
+      const compiled = this.compiledGraphs.getOrCreate(getGraphKey(graph), () => compileGraph(graph));
+      return { run: (inputs) => this.enqueueRun(compiled, inputs) };
+    } catch (error) {
+      throw toAppError(error);
+    }
+  }
+
+  upload(data: ArrayBufferView, type: TensorType, shape: Shape): Tensor {
+    validateUpload(data, { type, shape });
+    const tensor = new CpuTensor({ type, shape }, this.memory);
+    tensor.getBytes().set(viewBytes(data));
+    return tensor;
+  }
+
+  sliceRows(tensor: Tensor, startRow: number, endRow: number): Tensor {
+    return this.enqueueRowCopies([tensor as CpuTensor], planSliceRows(tensor, startRow, endRow));
+  }
+
+  concatRows(tensors: Tensor[]): Tensor {
+    return this.enqueueRowCopies([...tensors] as CpuTensor[], planConcatRows(tensors));
+  }
+
+  async download(requests: DownloadRequest[]): Promise<void> {
+    requests.forEach(validateDownload);
+    const tensors = requests.map(({ tensor }) => tensor as CpuTensor);
+    const destinations = requests.map(({ destination }) => viewBytes(destination));
+    await this.operations.track(
+      this.enqueueTask(tensors, [], () => {
+        tensors.forEach((tensor, index) => destinations[index]!.set(tensor.getBytes()));
+      }),
+    );
+  }
+
+  dispose(): void {
+    this.operations.abort(new AppError('cancelled', 'The compute session was disposed'));
+    this.memory.trim(MAX_IDLE_BYTES);
+  }
+
+  private enqueueRun(graph: CompiledGraph, namedInputs: Record<string, Tensor>): Record<string, Tensor> {
+    const inputs = orderInputs(graph.inputs, namedInputs) as CpuTensor[];
+    const outputs = graph.outputs.map((layout) => new CpuTensor(layout, this.memory));
+    const sequenceNumber = this.runners.takeSequenceNumber();
+    void this.enqueueTask(inputs, outputs, async () => {
+      const runner = await this.runners.acquire(sequenceNumber);
+      try {
+        this.operations.throwIfAborted();
+        await runGraph(runner, graph, inputs, outputs);
+      } finally {
+        this.runners.release(runner);
+      }
+    });
+    return Object.fromEntries(graph.outputs.map(({ name }, index) => [name, outputs[index]!]));
+  }
+
+  private enqueueRowCopies(sources: CpuTensor[], { layout, copies }: RowCopyPlan): Tensor {
+    const target = new CpuTensor(layout, this.memory);
+    void this.enqueueTask(sources, [target], () => {
+      for (const { sourceIndex, sourceOffset, targetOffset, byteLength } of copies) {
+        const bytes = sources[sourceIndex]!.getBytes().subarray(sourceOffset, sourceOffset + byteLength);
+        target.getBytes().set(bytes, targetOffset);
+      }
+    });
+    return target;
+  }
+
+  /** Calls `execute` once `inputs` are ready. Its failure, or that of an input, passes on to `outputs`. */
+  private enqueueTask(
+    inputs: CpuTensor[],
+    outputs: CpuTensor[],
+    execute: () => void | Promise<void>,
+  ): Promise<void> {
+    const retained = [...inputs, ...outputs].map((tensor) => tensor.retain());
+    const completion = Promise.all(inputs.map(({ ready }) => ready))
+      .then(() => {
+        this.operations.throwIfAborted();
+        return execute();
+      })
+      .finally(() => retained.forEach((tensor) => tensor.release()));
+    // A failure is reported by the download that depends on it, if there is one.
+    completion.catch(() => {});
+    for (const output of outputs) output.ready = completion;
+    return completion;
+  }
+}
+
+async function runGraph(
+  runner: GraphRunner,
+  graph: CompiledGraph,
+  inputs: CpuTensor[],
+  outputs: CpuTensor[],
+): Promise<void> {
+  const request: RunRequest = { model: graph.model, inputs: {}, sharedOutputs: {} };
+  graph.inputs.forEach(({ name, type, shape }, index) => {
+    request.inputs[name] = { type, shape, bytes: inputs[index]!.getBytes() };
+  });
+  if (isMemoryShared()) {
+    graph.outputs.forEach(({ name }, index) => (request.sharedOutputs[name] = outputs[index]!.getBytes()));
+  }
+  const copiedOutputs = await runner.run(request);
+  graph.outputs.forEach(({ name }, index) => {
+    if (copiedOutputs[name]) outputs[index]!.getBytes().set(copiedOutputs[name]);
+  });
+}

@@ -1,0 +1,58 @@
+import type * as OnnxRuntime from 'onnxruntime-web';
+import { LruCache } from '../compute/lru-cache';
+import { TYPED_ARRAYS, viewBytes } from '../compute/tensor-layout';
+import { countElements } from '../onnx/shapes';
+import type { GraphRunner, RunRequest } from './graph-runner';
+
+type Runtime = Pick<typeof OnnxRuntime, 'env' | 'InferenceSession' | 'Tensor'>;
+
+/** Above the number of graphs in a job that uses every stage. */
+const MAX_SESSION_COUNT = 96;
+
+const SESSION_OPTIONS: OnnxRuntime.InferenceSession.SessionOptions = {
+  executionProviders: ['wasm'],
+  graphOptimizationLevel: 'all',
+  // An arena would keep the peak memory of every cached session allocated.
+  enableCpuMemArena: false,
+  logSeverityLevel: 3,
+};
+
+/** Runs graphs on the calling thread. `runtime` is the build of onnxruntime-web for this environment. */
+export function createOnnxRuntimeRunner(runtime: Runtime): GraphRunner {
+  // Parallelism comes from one runner per core: many operators do not use onnxruntime's thread pool.
+  runtime.env.wasm.numThreads = 1;
+  const sessions = new LruCache<number, Promise<OnnxRuntime.InferenceSession>>(
+    MAX_SESSION_COUNT,
+    (evicted) => void evicted.then((session) => session.release()),
+  );
+
+  async function getSession({ id, bytes }: RunRequest['model']) {
+    try {
+      return await sessions.getOrCreate(id, () => runtime.InferenceSession.create(bytes, SESSION_OPTIONS));
+    } catch (error) {
+      sessions.delete(id);
+      throw error;
+    }
+  }
+
+  return {
+    async run({ model, inputs, sharedOutputs }) {
+      const session = await getSession(model);
+      const feeds = Object.entries(inputs).map(([name, { type, shape, bytes }]) => {
+        const data = new TYPED_ARRAYS[type](
+          bytes.buffer as ArrayBuffer,
+          bytes.byteOffset,
+          countElements(shape),
+        );
+        return [name, new runtime.Tensor(type, data, shape)];
+      });
+      const copiedOutputs: Record<string, Uint8Array> = {};
+      for (const [name, tensor] of Object.entries(await session.run(Object.fromEntries(feeds)))) {
+        const bytes = viewBytes(tensor.data as ArrayBufferView);
+        if (sharedOutputs[name]) sharedOutputs[name].set(bytes);
+        else copiedOutputs[name] = bytes;
+      }
+      return copiedOutputs;
+    },
+  };
+}
