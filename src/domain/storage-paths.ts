@@ -10,7 +10,7 @@ export const DIRECTORIES = {
 
 /** The id of the record that owns the file at `path`. */
 export function getOwnerId(path: StoredPath): string {
-  return removeExtension(path.slice(path.lastIndexOf('/') + 1));
+  return path.slice(path.lastIndexOf('/') + 1).replace(/\..*$/, '');
 }
 
 /** The extension with its dot, or an empty string. */

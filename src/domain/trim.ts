@@ -24,3 +24,10 @@ export function getTrimMidpointMs({ trimStartMs, trimEndMs }: TrimRange): number
 export function toTimeRange({ trimStartMs, trimEndMs }: TrimRange): TimeRange {
   return { startUs: trimStartMs * 1000, endUs: trimEndMs * 1000 };
 }
+
+/** A range of `lengthMs` around `centerMs`, shifted or shortened to lie inside the trim. */
+export function createCenteredRange(trim: TrimRange, centerMs: number, lengthMs: number): TimeRange {
+  const keptMs = Math.min(Math.round(lengthMs), getTrimDurationMs(trim));
+  const trimStartMs = clamp(Math.round(centerMs - keptMs / 2), trim.trimStartMs, trim.trimEndMs - keptMs);
+  return toTimeRange({ trimStartMs, trimEndMs: trimStartMs + keptMs });
+}

@@ -1,0 +1,83 @@
+import { AppError } from '../../domain/errors';
+import type { Job } from '../../domain/job';
+import type { Repositories } from '../../domain/ports/repositories';
+import type { SourceVideo } from '../../domain/video';
+import { selectJob, type AppStore } from './state';
+
+export interface JobEntry {
+  job: Job;
+  source: SourceVideo;
+}
+
+/** Keeps the jobs in the store and in the repositories equal. */
+export interface JobRecords {
+  load(): Promise<void>;
+  get(jobId: string): JobEntry;
+  add(entry: JobEntry): Promise<void>;
+  /** Updates the store at once, and resolves when the change is stored. */
+  update(jobId: string, changes: Partial<Job>): Promise<void>;
+  remove(jobId: string): Promise<void>;
+}
+
+export function createJobRecords(store: AppStore, repositories: Repositories): JobRecords {
+  let lastOperation: Promise<void> = Promise.resolve();
+
+  /** Serialises storage access, so that read-modify-write updates never interleave. */
+  function enqueueOperation(operation: () => Promise<void>): Promise<void> {
+    lastOperation = lastOperation.then(operation, operation);
+    return lastOperation;
+  }
+
+  function getEntry(jobId: string): JobEntry {
+    const job = selectJob(store.getState(), jobId);
+    const source = job && store.getState().sources[job.sourceId];
+    if (!job || !source) throw new AppError('internal', `No job with id "${jobId}"`);
+    return { job, source };
+  }
+
+  return {
+    get: getEntry,
+
+    load: () =>
+      enqueueOperation(async () => {
+        const storedJobs = await repositories.jobs.getAll();
+        const storedSources = await repositories.sources.getAll();
+        const sources = Object.fromEntries(storedSources.map((source) => [source.id, source]));
+        const jobs = storedJobs
+          .filter((job) => job.sourceId in sources)
+          .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt));
+        store.setState({ jobs, sources });
+      }),
+
+    add: ({ job, source }) =>
+      enqueueOperation(async () => {
+        await repositories.sources.save(source);
+        await repositories.jobs.save(job);
+        store.setState(({ jobs, sources }) => ({
+          jobs: [job, ...jobs],
+          sources: { ...sources, [source.id]: source },
+        }));
+      }),
+
+    update(jobId, changes) {
+      const patch = { ...changes, updatedAt: new Date().toISOString() };
+      store.setState(({ jobs }) => ({
+        jobs: jobs.map((job) => (job.id === jobId ? { ...job, ...patch } : job)),
+      }));
+      // Patching the stored record, not writing our copy, preserves what another tab changed or deleted.
+      return enqueueOperation(async () => {
+        const storedJob = await repositories.jobs.get(jobId);
+        if (storedJob) await repositories.jobs.save({ ...storedJob, ...patch });
+      });
+    },
+
+    remove(jobId) {
+      const { source } = getEntry(jobId);
+      return enqueueOperation(async () => {
+        await repositories.jobs.remove(jobId);
+        await repositories.sources.remove(source.id);
+        store.setState(({ jobs }) => ({ jobs: jobs.filter(({ id }) => id !== jobId) }));
+      });
+    },
+  };
+}
