@@ -1,0 +1,1 @@
+export { createBrowserPlatform as createPlatform } from './src/infrastructure/browser/browser-platform';
