@@ -19,8 +19,12 @@ export interface JobRecords {
   remove(jobId: string): Promise<void>;
 }
 
+type JobPatch = Partial<Job> & Pick<Job, 'id'>;
+
 export function createJobRecords(store: AppStore, repositories: Repositories): JobRecords {
   let lastOperation: Promise<void> = Promise.resolve();
+  /** In the store but not yet in storage. A reload must not undo them. */
+  const pendingPatches = new Set<JobPatch>();
 
   /** Serialises storage access, so that read-modify-write updates never interleave. */
   function enqueueOperation(operation: () => Promise<void>): Promise<void> {
@@ -45,6 +49,7 @@ export function createJobRecords(store: AppStore, repositories: Repositories): J
         const sources = Object.fromEntries(storedSources.map((source) => [source.id, source]));
         const jobs = storedJobs
           .filter((job) => job.sourceId in sources)
+          .map((job) => [...pendingPatches].reduce(applyPatch, job))
           .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt));
         store.setState({ jobs, sources });
       }),
@@ -60,14 +65,14 @@ export function createJobRecords(store: AppStore, repositories: Repositories): J
       }),
 
     update(jobId, changes) {
-      const patch = { ...changes, updatedAt: new Date().toISOString() };
-      store.setState(({ jobs }) => ({
-        jobs: jobs.map((job) => (job.id === jobId ? { ...job, ...patch } : job)),
-      }));
-      // Patching the stored record, not writing our copy, preserves what another tab changed or deleted.
+      const patch = { ...changes, id: jobId, updatedAt: new Date().toISOString() };
+      pendingPatches.add(patch);
+      store.setState(({ jobs }) => ({ jobs: jobs.map((job) => applyPatch(job, patch)) }));
       return enqueueOperation(async () => {
+        pendingPatches.delete(patch);
+        // Patching the stored record, not writing our copy, preserves what another tab changed or deleted.
         const storedJob = await repositories.jobs.get(jobId);
-        if (storedJob) await repositories.jobs.save({ ...storedJob, ...patch });
+        if (storedJob) await repositories.jobs.save(applyPatch(storedJob, patch));
       });
     },
 
@@ -80,4 +85,8 @@ export function createJobRecords(store: AppStore, repositories: Repositories): J
       });
     },
   };
+}
+
+function applyPatch(job: Job, patch: JobPatch): Job {
+  return job.id === patch.id ? { ...job, ...patch } : job;
 }
