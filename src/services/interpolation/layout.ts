@@ -1,0 +1,64 @@
+import { countPixels, type Size } from '../../domain/geometry';
+import type { Accuracy } from '../../domain/job';
+
+/** The sizes and networks with which frames of one size are interpolated. */
+export interface InterpolationLayout {
+  frameSize: Size;
+  /** Size of the reduced YUV image on which motion is estimated. Both sides are multiples of 4. */
+  imageSize: Size;
+  /** One motion vector covers 2x2 pixels of the reduced image. */
+  cellSize: Size;
+  /** Size of the fields from which a frame is rendered. */
+  fieldSize: Size;
+  usesAlignNetwork: boolean;
+  usesDetailNetwork: boolean;
+  /** Luma rows rendered in one run. Even. */
+  stripHeight: number;
+}
+
+const ACCURACY_PROFILES = {
+  normal: { maxImagePixelCount: 384 * 216, usesAlignNetwork: false, usesDetailNetwork: false },
+  medium: { maxImagePixelCount: 640 * 360, usesAlignNetwork: true, usesDetailNetwork: false },
+  high: { maxImagePixelCount: 960 * 540, usesAlignNetwork: true, usesDetailNetwork: true },
+} satisfies Record<Accuracy, unknown>;
+
+/** 1080p renders in one run. The widest tensor of a strip, 10 floats a pixel, then takes 80 MiB. */
+const MAX_STRIP_PIXEL_COUNT = 1920 * 1088;
+
+/** The motion network halves its input twice. */
+const LEVEL_ALIGNMENT = 4;
+const MIN_LEVEL_SIDE = 12;
+
+export function planLayout(
+  frameSize: Size,
+  accuracy: Accuracy,
+  maxStripPixelCount = MAX_STRIP_PIXEL_COUNT,
+): InterpolationLayout {
+  const { maxImagePixelCount, ...networks } = ACCURACY_PROFILES[accuracy];
+  const pixelCount = countPixels(frameSize);
+  const imageSize = scaleLevel(frameSize, Math.min(0.5, Math.sqrt(maxImagePixelCount / pixelCount)));
+  const cellSize = halveSize(imageSize);
+  const fieldSize = networks.usesAlignNetwork ? imageSize : cellSize;
+  const stripHeight = roundUpToEven(frameSize.height / Math.ceil(pixelCount / maxStripPixelCount));
+  return { frameSize, imageSize, cellSize, fieldSize, stripHeight, ...networks };
+}
+
+/** Pyramid sizes from fine to coarse. The coarsest is always tiny, so the search range grows with the picture. */
+export function listLevelSizes(size: Size): Size[] {
+  const isCoarsest = Math.min(size.width, size.height) < 2 * MIN_LEVEL_SIDE;
+  return isCoarsest ? [size] : [size, ...listLevelSizes(scaleLevel(size, 0.5))];
+}
+
+export function halveSize({ width, height }: Size): Size {
+  return { width: width / 2, height: height / 2 };
+}
+
+export function roundUpToEven(length: number): number {
+  return Math.ceil(length / 2) * 2;
+}
+
+function scaleLevel({ width, height }: Size, scale: number): Size {
+  const scaleSide = (side: number) =>
+    Math.max(MIN_LEVEL_SIDE, Math.round((side * scale) / LEVEL_ALIGNMENT) * LEVEL_ALIGNMENT);
+  return { width: scaleSide(width), height: scaleSide(height) };
+}

@@ -1,0 +1,64 @@
+import type { Size } from '../../domain/geometry';
+import type { Graph, Model } from '../../domain/graph/graph';
+import { GraphBuilder, type Value } from '../../domain/graph/graph-builder';
+import { halveSize, listLevelSizes, type InterpolationLayout } from './layout';
+import { CHANNELS, type InterpolationModels } from './models';
+import { addGrid, addPixelSize, addPlanesInput, addResize } from './sampling';
+import { addMotionStatistics } from './statistics-graph';
+
+interface Estimate {
+  flow: Value;
+  state: Value;
+}
+
+const BINOMIAL_KERNEL = [1, 2, 1, 2, 4, 2, 1, 2, 1].map((tap) => tap / 16);
+
+/** Estimates the motion between two reduced images, coarse to fine. */
+export function buildMotionGraph(
+  { imageSize, cellSize }: InterpolationLayout,
+  models: InterpolationModels,
+): Graph {
+  const builder = new GraphBuilder();
+  const first = addPlanesInput(builder, 'first', CHANNELS.image, imageSize);
+  const second = addPlanesInput(builder, 'second', CHANNELS.image, imageSize);
+  const { flow, state } = addPyramid(builder, models.motion, first, second, imageSize);
+  const statistics = addMotionStatistics(builder, { first, second, flow }, cellSize);
+  return builder.build('interpolation motion', { flow, state, statistics });
+}
+
+function addPyramid(builder: GraphBuilder, model: Model, first: Value, second: Value, size: Size): Estimate {
+  const coarserSize = listLevelSizes(size)[1];
+  const coarser = coarserSize
+    ? addPyramid(
+        builder,
+        model,
+        addLevel(builder, first, coarserSize),
+        addLevel(builder, second, coarserSize),
+        coarserSize,
+      )
+    : { flow: addZeros(builder, CHANNELS.flow), state: addZeros(builder, CHANNELS.state) };
+  const inputs = {
+    first,
+    second,
+    flow: addResize(builder, coarser.flow, CHANNELS.flow, halveSize(size)),
+    state: addResize(builder, coarser.state, CHANNELS.state, halveSize(size)),
+    pixel_grid: addGrid(builder, size),
+    pixel_size: addPixelSize(builder, size),
+  };
+  const outputs = builder.addModel(model, inputs, ['refined_flow', 'refined_state']);
+  return { flow: outputs.refined_flow, state: outputs.refined_state };
+}
+
+function addLevel(builder: GraphBuilder, image: Value, size: Size): Value {
+  const padded = builder.addNode('Pad', [image, builder.addIntegers([0, 0, 1, 1, 0, 0, 1, 1])], {
+    mode: 'edge',
+  });
+  const taps = Array.from({ length: CHANNELS.image }, () => BINOMIAL_KERNEL).flat();
+  const kernel = builder.addFloats(taps, [CHANNELS.image, 1, 3, 3]);
+  const blurred = builder.addNode('Conv', [padded, kernel], { group: CHANNELS.image });
+  return addResize(builder, blurred, CHANNELS.image, size);
+}
+
+function addZeros(builder: GraphBuilder, channelCount: number): Value {
+  return builder.addFloats(new Float32Array(channelCount), [1, channelCount, 1, 1]);
+}

@@ -1,0 +1,146 @@
+import { getChromaSize } from '../../domain/frame';
+import type { Size } from '../../domain/geometry';
+import type { Graph } from '../../domain/graph/graph';
+import { GraphBuilder, type Value } from '../../domain/graph/graph-builder';
+import { halveSize, roundUpToEven, type InterpolationLayout } from './layout';
+import { CHANNELS, type InterpolationModels } from './models';
+import {
+  addChannels,
+  addGrid,
+  addPixelSize,
+  addPlanesInput,
+  addResize,
+  addSample,
+  addScalarsInput,
+} from './sampling';
+
+const FIELD_NAMES = [
+  'flows',
+  'outer_flows',
+  'weight',
+  'sharpening',
+  'softness',
+  'stillness',
+  'blurred',
+] as const;
+
+interface RenderScope {
+  builder: GraphBuilder;
+  models: InterpolationModels;
+  fields: Record<(typeof FIELD_NAMES)[number], Value>;
+  time: Value;
+}
+
+/**
+ * Renders the `stripHeight` luma rows from `startRow` on, and their chroma. Every strip samples the whole
+ * source frames, so motion of any length crosses strip boundaries.
+ */
+export function buildRenderGraph(layout: InterpolationLayout, models: InterpolationModels): Graph {
+  const { frameSize } = layout;
+  const builder = new GraphBuilder();
+  const time = addScalarsInput(builder, 'time');
+  const decoderInputs = {
+    fields: addPlanesInput(builder, 'fields', CHANNELS.fields, layout.fieldSize),
+    frame_pixel_size: addPixelSize(builder, frameSize),
+    time,
+  };
+  const scope = {
+    builder,
+    models,
+    time,
+    fields: builder.addModel(models.decode, decoderInputs, FIELD_NAMES),
+  };
+
+  const startRow = addScalarsInput(builder, 'startRow');
+  const chromaStartRow = builder.addNode('Mul', [startRow, 0.5]);
+  const stripSize = { width: roundUpToEven(frameSize.width), height: layout.stripHeight };
+  const lumaStrip = new Strip(builder, frameSize, stripSize, startRow);
+  const chromaStrip = new Strip(builder, getChromaSize(frameSize), halveSize(stripSize), chromaStartRow);
+
+  const { luma, still_weight } = addLuma(scope, lumaStrip, layout.usesDetailNetwork);
+  return builder.build('interpolation render', {
+    luma: stripSize.width === frameSize.width ? luma : builder.addSlice(luma, 3, 0, frameSize.width),
+    chroma: addChroma(scope, chromaStrip, still_weight),
+  });
+}
+
+function addLuma({ builder, models, fields, time }: RenderScope, strip: Strip, usesDetailNetwork: boolean) {
+  const addFrame = (name: string) => addPlanesInput(builder, name, 1, strip.planeSize);
+  const [first, second] = [addFrame('firstLuma'), addFrame('secondLuma')];
+  const sources = { ...strip.samplePair(first, second, fields.flows), time };
+  const controls = {
+    weight: strip.enlargeField(fields.weight, 1),
+    sharpening: strip.enlargeField(fields.sharpening, 2),
+    softness: strip.enlargeField(fields.softness, 1),
+    stillness: strip.enlargeField(fields.stillness, 1),
+    blurred: strip.enlargeField(addChannels(builder, fields.blurred, 0, 1), 1),
+  };
+  const rendered = builder.addModel(models.luma, { ...sources, ...controls }, ['luma', 'still_weight']);
+  if (!usesDetailNetwork) return rendered;
+
+  const outer = strip.samplePair(addFrame('previousLuma'), addFrame('followingLuma'), fields.outer_flows);
+  const inputs = {
+    ...sources,
+    luma: rendered.luma,
+    from_previous: outer.from_first,
+    from_following: outer.from_second,
+  };
+  return { ...rendered, luma: builder.addModel(models.detail, inputs, ['detailed_luma']).detailed_luma };
+}
+
+function addChroma({ builder, models, fields, time }: RenderScope, strip: Strip, stillWeight: Value): Value {
+  const addFrame = (name: string) => addPlanesInput(builder, name, 2, strip.planeSize);
+  const inputs = {
+    ...strip.samplePair(addFrame('firstChroma'), addFrame('secondChroma'), fields.flows),
+    weight: strip.enlargeField(fields.weight, 1),
+    softness: strip.enlargeField(fields.softness, 1),
+    still_weight: addResize(builder, stillWeight, 1, strip.size),
+    blurred: strip.enlargeField(addChannels(builder, fields.blurred, 1, 2), 2),
+    time,
+  };
+  return builder.addModel(models.chroma, inputs, ['chroma']).chroma;
+}
+
+/** The region of a plane that one run renders. Where it overhangs the plane, edge samples repeat. */
+class Strip {
+  private readonly grid: Value;
+  /** A strip that is exactly the plane can use Resize, which is faster than GridSample on the CPU. */
+  private readonly isWholePlane: boolean;
+
+  constructor(
+    private readonly builder: GraphBuilder,
+    readonly planeSize: Size,
+    readonly size: Size,
+    startRow: Value,
+  ) {
+    this.isWholePlane = size.width === planeSize.width && size.height === planeSize.height;
+    const rowStep = builder.addFloats([0, 2 / planeSize.height], [1, 2, 1, 1]);
+    const offset = builder.addNode('Mul', [startRow, rowStep]);
+    this.grid = builder.addNode('Add', [addGrid(builder, planeSize, size), offset]);
+  }
+
+  enlargeField(field: Value, channelCount: number): Value {
+    return this.isWholePlane
+      ? addResize(this.builder, field, channelCount, this.size)
+      : addSample(this.builder, field, this.grid);
+  }
+
+  /** The strip of two frames, as they are and warped by the four channels of `flows`. */
+  samplePair(first: Value, second: Value, flows: Value) {
+    return {
+      first: this.cropPlane(first),
+      second: this.cropPlane(second),
+      from_first: this.warpPlane(first, addChannels(this.builder, flows, 0, 2)),
+      from_second: this.warpPlane(second, addChannels(this.builder, flows, 2, 2)),
+    };
+  }
+
+  private cropPlane(plane: Value): Value {
+    return this.isWholePlane ? plane : addSample(this.builder, plane, this.grid);
+  }
+
+  private warpPlane(plane: Value, flow: Value): Value {
+    const positions = this.builder.addNode('Add', [this.grid, this.enlargeField(flow, CHANNELS.flow)]);
+    return addSample(this.builder, plane, positions);
+  }
+}
