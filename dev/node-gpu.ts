@@ -1,5 +1,6 @@
 import { existsSync, realpathSync } from 'node:fs';
 import { dirname, join } from 'node:path';
+import { create, globals } from 'webgpu';
 import { findChromium } from '../scripts/support/chromium';
 
 const SWIFTSHADER_MANIFEST = 'vk_swiftshader_icd.json';
@@ -13,7 +14,6 @@ let gpu: GPU | undefined;
  */
 export async function createNodeGpu(): Promise<GPU> {
   if (process.platform === 'linux') process.env.VK_ICD_FILENAMES ??= findSwiftShaderManifest();
-  const { create, globals } = await import('webgpu');
   Object.assign(globalThis, globals);
   gpu ??= create([]);
   return gpu;

@@ -7,8 +7,9 @@ import { planConcatRows, planSliceRows, type RowCopyPlan } from '../compute/row-
 import { orderInputs, validateDownload, validateUpload, viewBytes } from '../compute/tensor-layout';
 import { getGraphKey } from '../onnx/graph-key';
 import { compileGraph, type CompiledGraph } from './compile-graph';
+import { CpuTask } from './cpu-task';
 import { CpuTensor } from './cpu-tensor';
-import type { GraphRunner, RunRequest } from './graph-runner';
+import type { GraphRunner } from './graph-runner';
 import { isMemoryShared, type HostMemoryPool } from './host-memory';
 import type { RunnerPool } from './runner-pool';
 
@@ -57,11 +58,12 @@ export class CpuSession implements ComputeSession {
     requests.forEach(validateDownload);
     const tensors = requests.map(({ tensor }) => tensor as CpuTensor);
     const destinations = requests.map(({ destination }) => viewBytes(destination));
-    await this.operations.track(
-      this.enqueueTask(tensors, [], () => {
-        tensors.forEach((tensor, index) => destinations[index]!.set(tensor.getBytes()));
-      }),
-    );
+    const task = new CpuTask(tensors, []);
+    const copyTensors = () => {
+      this.operations.throwIfAborted();
+      tensors.forEach((tensor, index) => destinations[index]!.set(tensor.getBytes()));
+    };
+    await this.operations.track(task.schedule(() => task.execute(copyTensors)));
   }
 
   dispose(): void {
@@ -73,11 +75,12 @@ export class CpuSession implements ComputeSession {
     const inputs = orderInputs(graph.inputs, namedInputs) as CpuTensor[];
     const outputs = graph.outputs.map((layout) => new CpuTensor(layout, this.memory));
     const sequenceNumber = this.runners.takeSequenceNumber();
-    void this.enqueueTask(inputs, outputs, async () => {
+    const task = new CpuTask(inputs, outputs);
+    void task.schedule(async () => {
       const runner = await this.runners.acquire(sequenceNumber);
       try {
         this.operations.throwIfAborted();
-        await runGraph(runner, graph, inputs, outputs);
+        await task.execute(() => runGraph(runner, graph, inputs, outputs));
       } finally {
         this.runners.release(runner);
       }
@@ -87,32 +90,15 @@ export class CpuSession implements ComputeSession {
 
   private enqueueRowCopies(sources: CpuTensor[], { layout, copies }: RowCopyPlan): Tensor {
     const target = new CpuTensor(layout, this.memory);
-    void this.enqueueTask(sources, [target], () => {
+    const copyRows = () => {
       for (const { sourceIndex, sourceOffset, targetOffset, byteLength } of copies) {
         const bytes = sources[sourceIndex]!.getBytes().subarray(sourceOffset, sourceOffset + byteLength);
         target.getBytes().set(bytes, targetOffset);
       }
-    });
+    };
+    const task = new CpuTask(sources, [target]);
+    void task.schedule(() => task.execute(copyRows));
     return target;
-  }
-
-  /** Calls `execute` once `inputs` are ready. Its failure, or that of an input, passes on to `outputs`. */
-  private enqueueTask(
-    inputs: CpuTensor[],
-    outputs: CpuTensor[],
-    execute: () => void | Promise<void>,
-  ): Promise<void> {
-    const retained = [...inputs, ...outputs].map((tensor) => tensor.retain());
-    const completion = Promise.all(inputs.map(({ ready }) => ready))
-      .then(() => {
-        this.operations.throwIfAborted();
-        return execute();
-      })
-      .finally(() => retained.forEach((tensor) => tensor.release()));
-    // A failure is reported by the download that depends on it, if there is one.
-    completion.catch(() => {});
-    for (const output of outputs) output.ready = completion;
-    return completion;
   }
 }
 
@@ -122,15 +108,19 @@ async function runGraph(
   inputs: CpuTensor[],
   outputs: CpuTensor[],
 ): Promise<void> {
-  const request: RunRequest = { model: graph.model, inputs: {}, sharedOutputs: {} };
-  graph.inputs.forEach(({ name, type, shape }, index) => {
-    request.inputs[name] = { type, shape, bytes: inputs[index]!.getBytes() };
+  const inputEntries = graph.inputs.map(({ name, type, shape }, index) => [
+    name,
+    { type, shape, bytes: inputs[index]!.getBytes() },
+  ]);
+  const destinations = Object.fromEntries(
+    outputs.flatMap((output, index) =>
+      output.isAlive ? [[graph.outputs[index]!.name, output.getBytes()]] : [],
+    ),
+  );
+  const copiedOutputs = await runner.run({
+    model: graph.model,
+    inputs: Object.fromEntries(inputEntries),
+    sharedOutputs: isMemoryShared() ? destinations : {},
   });
-  if (isMemoryShared()) {
-    graph.outputs.forEach(({ name }, index) => (request.sharedOutputs[name] = outputs[index]!.getBytes()));
-  }
-  const copiedOutputs = await runner.run(request);
-  graph.outputs.forEach(({ name }, index) => {
-    if (copiedOutputs[name]) outputs[index]!.getBytes().set(copiedOutputs[name]);
-  });
+  for (const [name, bytes] of Object.entries(copiedOutputs)) destinations[name]?.set(bytes);
 }

@@ -1,27 +1,17 @@
-import { CountedTensor } from '../compute/counted-tensor';
-import { getByteLength, type TensorLayout } from '../compute/tensor-layout';
-import type { HostMemoryPool } from './host-memory';
+import { PooledTensor } from '../compute/pooled-tensor';
+import { getByteLength } from '../compute/tensor-layout';
 
-export class CpuTensor extends CountedTensor {
+export class CpuTensor extends PooledTensor<ArrayBufferLike> {
   /** Settles when the task that writes this tensor has ended. */
   ready: Promise<void> = Promise.resolve();
-  private buffer: ArrayBufferLike | undefined;
+  onLastRelease?: () => void;
 
-  constructor(
-    layout: TensorLayout,
-    private readonly memory: HostMemoryPool,
-  ) {
-    super(layout);
+  override release(): void {
+    super.release();
+    if (!this.isAlive) this.onLastRelease?.();
   }
 
-  /** Memory is acquired on first access, so the outputs of queued tasks occupy none. */
   getBytes(): Uint8Array {
-    const byteLength = getByteLength(this);
-    this.buffer ??= this.memory.acquire(byteLength);
-    return new Uint8Array(this.buffer, 0, byteLength);
-  }
-
-  protected freeStorage(): void {
-    if (this.buffer) this.memory.release(this.buffer);
+    return new Uint8Array(this.getBuffer(), 0, getByteLength(this));
   }
 }
