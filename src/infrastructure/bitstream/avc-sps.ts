@@ -1,13 +1,12 @@
-import { BitReader } from './bit-reader';
+import type { BitReader } from './bit-reader';
 import { readCroppedSize, readVuiColor, type Sps } from './vui';
 
 /** The values of profile_idc whose SPS states a chroma format and a bit depth. */
 const HIGH_PROFILES = [44, 83, 86, 100, 110, 118, 122, 128, 134, 135, 138, 139, 244];
 const MACROBLOCK_SIZE = 16;
 
-/** Parses H.264 section 7.3.2.1.1. `payload` is a NAL unit without emulation prevention bytes. */
-export function parseAvcSps(payload: Uint8Array): Sps {
-  const reader = new BitReader(payload);
+/** Reads H.264 section 7.3.2.1.1 up to the end of the colour description. */
+export function readAvcSps(reader: BitReader): Sps & { referenceFrameCount: number } {
   reader.skipBits(8); // NAL unit header
   const profile = reader.readBits(8);
   reader.skipBits(16); // constraint flags, level_idc
@@ -17,7 +16,7 @@ export function parseAvcSps(payload: Uint8Array): Sps {
     : { chromaFormat: 1, bitDepth: 8 };
   reader.skipExpGolomb(); // log2_max_frame_num_minus4
   skipPictureOrderCount(reader);
-  reader.skipExpGolomb(); // max_num_ref_frames
+  const referenceFrameCount = reader.readExpGolomb();
   reader.skipBits(1); // gaps_in_frame_num_value_allowed_flag
   const width = (reader.readExpGolomb() + 1) * MACROBLOCK_SIZE;
   const mapHeight = (reader.readExpGolomb() + 1) * MACROBLOCK_SIZE;
@@ -26,7 +25,16 @@ export function parseAvcSps(payload: Uint8Array): Sps {
   reader.skipBits(1); // direct_8x8_inference_flag
   const fieldCount = interlaced ? 2 : 1;
   const size = readCroppedSize(reader, { width, height: mapHeight * fieldCount }, chromaFormat, fieldCount);
-  return { size, chromaFormat, bitDepth, interlaced, ...readVuiColor(reader) };
+  const hasFullChroma = chromaFormat === 3;
+  return {
+    size,
+    chromaFormat,
+    hasFullChroma,
+    bitDepth,
+    interlaced,
+    referenceFrameCount,
+    ...readVuiColor(reader),
+  };
 }
 
 function readSampleFormat(reader: BitReader): Pick<Sps, 'chromaFormat' | 'bitDepth'> {

@@ -1,3 +1,9 @@
+export function toBytes(source: ArrayBufferLike | ArrayBufferView): Uint8Array {
+  return ArrayBuffer.isView(source)
+    ? new Uint8Array(source.buffer, source.byteOffset, source.byteLength)
+    : new Uint8Array(source);
+}
+
 export function concatBytes(parts: readonly ArrayLike<number>[]): Uint8Array<ArrayBuffer> {
   const bytes = new Uint8Array(parts.reduce((byteCount, part) => byteCount + part.length, 0));
   let offset = 0;
@@ -21,6 +27,12 @@ export function readUint(bytes: Uint8Array, offset: number, byteCount: number): 
   return sliceBytes(bytes, offset, byteCount).reduce((value, byte) => value * 256 + byte, 0);
 }
 
+/** Reads a big-endian two's complement integer. */
+export function readInt(bytes: Uint8Array, offset: number, byteCount: number): number {
+  const field = sliceBytes(bytes, offset, byteCount);
+  return field.reduce((value, byte) => value * 256 + byte, field[0]! >= 0x80 ? -1 : 0);
+}
+
 /** Encodes a big-endian unsigned integer. */
 export function encodeUint(value: number, byteCount: number): number[] {
   return Array.from(
@@ -35,4 +47,13 @@ export function decodeLatin1(bytes: Uint8Array): string {
 
 export function encodeLatin1(text: string): number[] {
   return Array.from(text, (character) => character.charCodeAt(0));
+}
+
+/** The index of the first occurrence of `pattern`, or -1. */
+export function findBytes(bytes: Uint8Array, pattern: readonly number[]): number {
+  const [firstByte = 0] = pattern;
+  for (let index = bytes.indexOf(firstByte); index !== -1; index = bytes.indexOf(firstByte, index + 1)) {
+    if (pattern.every((byte, offset) => bytes[index + offset] === byte)) return index;
+  }
+  return -1;
 }

@@ -1,12 +1,11 @@
-import { BitReader } from './bit-reader';
+import type { BitReader } from './bit-reader';
 import { readCroppedSize, readVuiColor, type Sps } from './vui';
 
 const PROFILE_BIT_COUNT = 88;
 const LEVEL_BIT_COUNT = 8;
 
-/** Parses H.265 section 7.3.2.2.1. `payload` is a NAL unit without emulation prevention bytes. */
-export function parseHevcSps(payload: Uint8Array): Sps {
-  const reader = new BitReader(payload);
+/** Reads H.265 section 7.3.2.2.1 up to the end of the colour description. */
+export function readHevcSps(reader: BitReader): Sps {
   reader.skipBits(16 + 4); // NAL unit header, sps_video_parameter_set_id
   const subLayerCount = reader.readBits(3) + 1;
   reader.skipBits(1); // sps_temporal_id_nesting_flag
@@ -24,8 +23,9 @@ export function parseHevcSps(payload: Uint8Array): Sps {
   skipShortTermReferenceSets(reader);
   if (reader.readFlag()) reader.skipBits(reader.readExpGolomb() * (orderCountBitCount + 1)); // long-term references
   reader.skipBits(2); // sps_temporal_mvp_enabled_flag, strong_intra_smoothing_enabled_flag
+  const hasFullChroma = chromaFormat === 3;
   // H.265 codes each field as a picture of its own, so a decoded picture never holds two.
-  return { size, chromaFormat, bitDepth, interlaced: false, ...readVuiColor(reader) };
+  return { size, chromaFormat, hasFullChroma, bitDepth, interlaced: false, ...readVuiColor(reader) };
 }
 
 function skipProfileTierLevel(reader: BitReader, subLayerCount: number): void {

@@ -5,8 +5,8 @@ import { concatBytes, encodeUint, readUint, sliceBytes } from './bytes';
 export type NalCodec = 'avc' | 'hevc';
 
 export const NAL_TYPES = {
-  avc: { sei: 6, sps: 7, pps: 8 },
-  hevc: { vps: 32, sps: 33, pps: 34, sei: 39, dolbyVisionRpu: 62 },
+  avc: { idr: 5, sei: 6, sps: 7, pps: 8 },
+  hevc: { raslN: 8, raslR: 9, vps: 32, sps: 33, pps: 34, sei: 39, dolbyVisionRpu: 62 },
 } as const;
 
 /** Bytes in each length prefix that this module writes. */

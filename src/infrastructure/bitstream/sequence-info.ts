@@ -8,26 +8,23 @@ export type ColorTags = Partial<ColorSpace>;
 export interface SequenceInfo {
   bitDepth: number;
   colorTags: ColorTags;
+  /** Chroma is not subsampled (4:4:4). */
+  hasFullChroma: boolean;
   interlaced: boolean;
   /** Visible size. Undefined for codecs whose frames each state their own. */
   size?: Size;
 }
 
-const UNSPECIFIED_CODE_POINTS = [0, 2, 3];
+/** The H.273 matrix of streams whose planes hold G, B and R. */
+export const IDENTITY_MATRIX = 0;
+
+const UNSPECIFIED_CODE_POINTS = [2, 3];
 
 /** Builds tags from H.273 code points, leaving out those that are reserved or mean "unspecified". */
-export function createColorTags(
-  [primaries, transfer, matrix]: readonly (number | undefined)[],
-  fullRange?: boolean,
-): ColorTags {
-  return {
-    primaries: omitUnspecified(primaries),
-    transfer: omitUnspecified(transfer),
-    matrix: omitUnspecified(matrix),
-    fullRange,
-  };
-}
-
-function omitUnspecified(codePoint: number | undefined): number | undefined {
-  return codePoint === undefined || UNSPECIFIED_CODE_POINTS.includes(codePoint) ? undefined : codePoint;
+export function createColorTags(codePoints: readonly (number | undefined)[], fullRange?: boolean): ColorTags {
+  const [primaries, transfer, matrix] = codePoints.map((codePoint) =>
+    codePoint !== undefined && UNSPECIFIED_CODE_POINTS.includes(codePoint) ? undefined : codePoint,
+  );
+  // 0 is reserved for primaries and transfer, but is a valid matrix.
+  return { primaries: primaries || undefined, transfer: transfer || undefined, matrix, fullRange };
 }
