@@ -1,9 +1,10 @@
+import { getBackendFlags } from '../support/chromium';
 import { runInEnginePage } from '../support/engine-page';
 import type { CommandOptions } from './options';
 import type { JobOutcome } from './run-job';
 
 export function runInBrowser({ inputPath, outputPath, backend, job }: CommandOptions): Promise<JobOutcome> {
-  const chromiumFlags = backend === 'gpu' ? ['--enable-unsafe-webgpu'] : [];
+  const chromiumFlags = getBackendFlags(backend);
   return runInEnginePage({ entryPoint: 'scripts/enhance/page.ts', chromiumFlags }, async (page) => {
     await page.setInputFiles('input', inputPath);
     const outcome = await page.evaluate((options) => window.runEnhanceJob(options.job, options.backend), {

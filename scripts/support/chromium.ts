@@ -1,4 +1,5 @@
 import which from 'which';
+import type { ComputeBackendKind } from '../../src/domain/ports/compute';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
 
@@ -19,4 +20,9 @@ export function findChromium(): string {
   if (!path)
     throw new Error(`None of ${EXECUTABLE_NAMES.join(', ')} is on PATH, and CHROMIUM_PATH is not set`);
   return path;
+}
+
+/** Headless Chromium offers a WebGPU adapter, in software if need be, only with this flag. */
+export function getBackendFlags(backend: ComputeBackendKind | undefined): string[] {
+  return backend === 'gpu' ? ['--enable-unsafe-webgpu'] : [];
 }

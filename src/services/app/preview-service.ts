@@ -22,7 +22,7 @@ export interface MotionClips {
 export interface PreviewService {
   /** For a job with an output, the enhanced side is read from that file. */
   renderPreview(jobId: string, cropRect: NormalizedRect, frameMs?: number): Promise<Releasable<Preview>>;
-  renderMotionPreview(jobId: string): Promise<Releasable<MotionClips>>;
+  renderMotionPreview(jobId: string, frameMs?: number): Promise<Releasable<MotionClips>>;
   /** Expected export time in milliseconds. Measured once for each combination of settings. */
   estimateDuration(jobId: string): Promise<number>;
   cancelPreview(): Promise<void>;
@@ -31,6 +31,8 @@ export interface PreviewService {
 }
 
 export function createPreviewService({ engine, records, files, device }: ServiceContext): PreviewService {
+  const getPreviewFrameMs = (jobId: string) => records.get(jobId).job.previewFrameMs;
+
   async function createRequest(jobId: string): Promise<EnhanceRequest> {
     const { job, source } = records.get(jobId);
     // The engine caches decoded frames, so it would not notice a removed source.
@@ -44,11 +46,11 @@ export function createPreviewService({ engine, records, files, device }: Service
       ...(await createRequest(jobId)),
       outputBasePath: `${DIRECTORIES.temporary}/${ownerId}`,
     };
-    return { request, lockName: getOwnerLock(ownerId), frameMs: records.get(jobId).job.previewFrameMs };
+    return { request, lockName: getOwnerLock(ownerId) };
   }
 
   return {
-    async renderPreview(jobId, cropRect, frameMs = records.get(jobId).job.previewFrameMs) {
+    async renderPreview(jobId, cropRect, frameMs = getPreviewFrameMs(jobId)) {
       const { outputUri } = records.get(jobId).job;
       const request = await createRequest(jobId);
       const preview = outputUri
@@ -60,8 +62,8 @@ export function createPreviewService({ engine, records, files, device }: Service
       };
     },
 
-    async renderMotionPreview(jobId) {
-      const { request, lockName, frameMs } = await createTemporaryRequest(jobId);
+    async renderMotionPreview(jobId, frameMs = getPreviewFrameMs(jobId)) {
+      const { request, lockName } = await createTemporaryRequest(jobId);
       const releaseLock = await acquireLock(device, lockName);
       try {
         const { originalUri, smoothUri, durationMs } = await engine.renderMotionPreview(request, frameMs);
@@ -79,8 +81,8 @@ export function createPreviewService({ engine, records, files, device }: Service
     },
 
     async estimateDuration(jobId) {
-      const { request, lockName, frameMs } = await createTemporaryRequest(jobId);
-      return runLocked(device, lockName, () => engine.estimateDuration(request, frameMs));
+      const { request, lockName } = await createTemporaryRequest(jobId);
+      return runLocked(device, lockName, () => engine.estimateDuration(request, getPreviewFrameMs(jobId)));
     },
 
     cancelPreview: () => engine.cancelPreview(),
