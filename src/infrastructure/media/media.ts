@@ -1,3 +1,4 @@
+import { Logging, LogLevel } from 'mediabunny';
 import type { VideoCodecs } from '../../domain/ports/codecs';
 import type { FileStore } from '../../domain/ports/files';
 import type { Media } from '../../domain/ports/media';
@@ -10,6 +11,8 @@ export function createMedia(
   files: Pick<FileStore, 'openReader' | 'openWriter' | 'remove'>,
   codecs: VideoCodecs,
 ): Media {
+  // mediabunny warns about codecs and edit lists that this module handles or reports itself.
+  Logging.level = LogLevel.Errors;
   return {
     async openInput(path) {
       const clip = await openClip(await files.openReader(path), codecs);

@@ -55,6 +55,7 @@ export async function openVideoTrack(track: InputVideoTrack, header: VideoTrackH
     async *readFrameTimes(fromUs) {
       let timestampUs: number | undefined;
       for await (const nextUs of readSortedTimestamps(sink, await findKeyPacket(fromUs), startUs)) {
+        if (nextUs >= endUs) throw createTimestampJumpError(nextUs, endUs);
         if (timestampUs !== undefined && nextUs > fromUs)
           yield { timestampUs, durationUs: nextUs - timestampUs };
         timestampUs = nextUs;
@@ -76,6 +77,11 @@ export async function openVideoTrack(track: InputVideoTrack, header: VideoTrackH
       }
     },
   };
+}
+
+/** Recordings that were joined byte by byte restart their clock, and an export would lose one of the parts. */
+function createTimestampJumpError(fromUs: number, toUs: number): AppError {
+  return new AppError('unreadable', `Video timestamps jump back from ${fromUs} to ${toUs} µs`);
 }
 
 function getTimestampUs(packet: EncodedPacket): number {
@@ -119,9 +125,7 @@ async function* readSortedTimestamps(
     }
     const timestampUs = queue.sort((first, second) => first - second).shift();
     if (timestampUs === undefined) return;
-    if (timestampUs < previousUs) {
-      throw new AppError('unreadable', `Video timestamps jump back from ${previousUs} to ${timestampUs} µs`);
-    }
+    if (timestampUs < previousUs) throw createTimestampJumpError(previousUs, timestampUs);
     if (timestampUs > previousUs && timestampUs >= minUs) yield timestampUs;
     previousUs = timestampUs;
   }

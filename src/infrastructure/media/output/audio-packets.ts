@@ -2,7 +2,7 @@ import { EncodedPacket, EncodedPacketSink } from 'mediabunny';
 import { clamp } from '../../../domain/geometry';
 import type { TimeRange } from '../../../domain/video';
 import type { AudioTrack } from '../input/audio-tracks';
-import { clipSegments } from '../input/timeline';
+import { clipSegments, type Segment } from '../input/timeline';
 import { shiftRange, toLookupSeconds, toMicroseconds, toSeconds } from '../time';
 import { isPcmCodec } from './containers';
 
@@ -17,29 +17,39 @@ export async function* readAudioPackets(
   track: AudioTrack,
   range: TimeRange,
 ): AsyncGenerator<EncodedPacket, undefined> {
-  const sink = new EncodedPacketSink(track.source);
   const segments = clipSegments(track.segments, range);
   let previous: EncodedPacket | undefined;
   for (const [index, segment] of segments.entries()) {
-    const trackRange = shiftRange(segment, segment.trackOffsetUs);
-    const shift = toSeconds(segment.trackOffsetUs + range.startUs);
-    const preRollUs = segment.startUs === range.startUs ? await getPreRollUs(track, range) : 0;
-    const previousEnd = previous ? previous.timestamp + previous.duration : -Infinity;
-    for await (const sourcePacket of readPackets(sink, {
-      ...trackRange,
-      startUs: trackRange.startUs - preRollUs,
-    })) {
-      const packet = isPcmCodec(track.codec) ? trimPcmPacket(sourcePacket, track, trackRange) : sourcePacket;
-      // A cut between two edits can only fall between packets. Taking the nearest keeps errors from adding up.
-      if (packet.byteLength === 0 || packet.timestamp - shift + packet.duration / 2 < previousEnd) continue;
-      const maxDuration =
-        index === segments.length - 1 ? toSeconds(trackRange.endUs) - packet.timestamp : Infinity;
-      previous = packet.clone({
-        timestamp: Math.max(packet.timestamp - shift, previous?.timestamp ?? -Infinity),
-        duration: clamp(maxDuration, 0, packet.duration),
-      });
+    const trackEnd = index === segments.length - 1 ? toSeconds(segment.endUs - range.startUs) : Infinity;
+    let correction: number | undefined;
+    for await (const packet of readSegmentPackets(track, segment, range)) {
+      if (correction === undefined) {
+        // Two edits can only be joined between packets. Choosing the nearest keeps the errors from adding up.
+        const overlap = previous ? previous.timestamp + previous.duration - packet.timestamp : 0;
+        if (overlap > packet.duration / 2) continue;
+        correction = overlap > -packet.duration ? overlap : 0;
+      }
+      const timestamp = Math.max(packet.timestamp + correction, previous?.timestamp ?? -Infinity);
+      previous = packet.clone({ timestamp, duration: clamp(trackEnd - timestamp, 0, packet.duration) });
       yield previous;
     }
+  }
+}
+
+async function* readSegmentPackets(
+  track: AudioTrack,
+  segment: Segment,
+  range: TimeRange,
+): AsyncGenerator<EncodedPacket> {
+  const trackRange = shiftRange(segment, segment.trackOffsetUs);
+  const trackTimeOfZero = toSeconds(range.startUs + segment.trackOffsetUs);
+  const preRollUs = segment.startUs === range.startUs ? await getPreRollUs(track, range) : 0;
+  for await (const sourcePacket of readPackets(track, {
+    ...trackRange,
+    startUs: trackRange.startUs - preRollUs,
+  })) {
+    const packet = isPcmCodec(track.codec) ? trimPcmPacket(sourcePacket, track, trackRange) : sourcePacket;
+    if (packet.byteLength > 0) yield packet.clone({ timestamp: packet.timestamp - trackTimeOfZero });
   }
 }
 
@@ -50,9 +60,10 @@ async function getPreRollUs({ source, codec }: AudioTrack, range: TimeRange): Pr
 }
 
 async function* readPackets(
-  sink: EncodedPacketSink,
+  { source }: AudioTrack,
   { startUs, endUs }: TimeRange,
 ): AsyncGenerator<EncodedPacket> {
+  const sink = new EncodedPacketSink(source);
   let packet = (await sink.getKeyPacket(toLookupSeconds(startUs))) ?? (await sink.getFirstKeyPacket());
   for (; packet && toMicroseconds(packet.timestamp) < endUs; packet = await sink.getNextPacket(packet))
     yield packet;
