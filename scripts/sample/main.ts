@@ -1,11 +1,11 @@
 /** Renders the bundled sample clip and the two stills on the empty Home screen. Needs ffmpeg on PATH. */
 import { execFileSync } from 'node:child_process';
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { buildSync } from 'esbuild';
 import { chromium } from 'playwright-core';
 import { CHROMIUM_FLAGS, findChromium } from '../support/chromium';
+import { runInTemporaryDirectory } from '../support/temporary-directory';
 import { DURATION_SECONDS, FPS, HEIGHT, SAMPLE_RATE, WIDTH } from './format';
 import { synthesizeSoundtrack } from './soundtrack';
 
@@ -42,26 +42,21 @@ function runFfmpeg(inputPath: string, options: string, outputName: string, input
   });
 }
 
-async function renderSample(): Promise<void> {
-  const frameDirectory = mkdtempSync(join(tmpdir(), 'burnish-sample-'));
-  try {
-    await renderFrames(frameDirectory);
-    const clipOptions = `-f f32le -ar ${SAMPLE_RATE} -ac 1 -i pipe:0
+async function renderSample(frameDirectory: string): Promise<void> {
+  await renderFrames(frameDirectory);
+  const clipOptions = `-f f32le -ar ${SAMPLE_RATE} -ac 1 -i pipe:0
       -vf scale=${WIDTH}:${HEIGHT}:flags=bicubic:out_color_matrix=bt709:out_range=tv,format=yuv420p
       -c:v libx264 -preset slow -tune animation -crf 23 -g ${2 * FPS} -colorspace bt709 -color_primaries bt709 -color_trc bt709
       -c:a aac -b:a 96k -ac 2 -movflags +faststart`;
-    runFfmpeg(join(frameDirectory, '%d.jpg'), clipOptions, 'sample.mp4', synthesizeSoundtrack());
+  runFfmpeg(join(frameDirectory, '%d.jpg'), clipOptions, 'sample.mp4', synthesizeSoundtrack());
 
-    const middleFrame = join(frameDirectory, `${FRAME_COUNT / 2}.jpg`);
-    runFfmpeg(middleFrame, '-vf scale=1280:720 -quality 80', 'poster.webp');
-    runFfmpeg(
-      middleFrame,
-      '-vf scale=80:45,format=bgra,scale=1280:720:flags=neighbor -lossless 1',
-      'poster-coarse.webp',
-    );
-  } finally {
-    rmSync(frameDirectory, { recursive: true });
-  }
+  const middleFrame = join(frameDirectory, `${FRAME_COUNT / 2}.jpg`);
+  runFfmpeg(middleFrame, '-vf scale=1280:720 -quality 80', 'poster.webp');
+  runFfmpeg(
+    middleFrame,
+    '-vf scale=80:45,format=bgra,scale=1280:720:flags=neighbor -lossless 1',
+    'poster-coarse.webp',
+  );
 }
 
-void renderSample();
+void runInTemporaryDirectory(renderSample);

@@ -16,6 +16,7 @@ export const colors = {
   danger: '#FF9486',
   dangerWash: '#3A201C',
   success: '#A3D3A0',
+  successWash: '#1F2A1D',
   /** Behind labels and controls that lie on a picture. */
   overlay: 'rgba(18, 16, 14, 0.8)',
   scrim: 'rgba(5, 4, 3, 0.7)',

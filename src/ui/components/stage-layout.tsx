@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { clamp } from '../../domain/geometry';
+import { useWindowLayout } from '../hooks/use-layout';
+import { spacing } from '../theme';
+
+/** Of the window's height. With the header and the toolbar, the picture takes the upper half. */
+const MIN_STAGE_FRACTION = 0.34;
+
+interface StageLayoutProps {
+  stage: ReactNode;
+  /** A row directly under the picture. */
+  toolbar?: ReactNode;
+  /** Pinned to the bottom. Holds the main action. */
+  footer: ReactNode;
+  /** Scrolls between the toolbar and the footer. */
+  children: ReactNode;
+}
+
+/** A picture above its controls, or beside them where there is room. The picture takes all spare space. */
+export function StageLayout({ stage, toolbar, footer, children }: StageLayoutProps) {
+  const { width, height, isSideBySide } = useWindowLayout();
+  return (
+    <View style={[styles.layout, isSideBySide && styles.sideBySideLayout]}>
+      <View style={[styles.picture, isSideBySide && styles.sidePicture]}>
+        <View style={[styles.stage, { minHeight: height * MIN_STAGE_FRACTION }]}>{stage}</View>
+        {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
+      </View>
+      <View style={[styles.panel, isSideBySide && { width: clamp(width * 0.4, 320, 400) }]}>
+        <ScrollView tabIndex={0} contentContainerStyle={styles.controls}>
+          {children}
+        </ScrollView>
+        <View style={styles.footer}>{footer}</View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layout: { flex: 1, rowGap: spacing.sm },
+  sideBySideLayout: { flexDirection: 'row' },
+  picture: { flexGrow: 1, paddingHorizontal: spacing.lg, gap: spacing.sm },
+  sidePicture: { flexBasis: 0, paddingRight: 0, paddingBottom: spacing.lg },
+  stage: { flexGrow: 1 },
+  toolbar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  panel: { flexShrink: 1 },
+  controls: { paddingHorizontal: spacing.lg, gap: spacing.sm },
+  footer: { padding: spacing.lg, paddingTop: spacing.md, gap: spacing.md },
+});
