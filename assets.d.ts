@@ -8,3 +8,9 @@ declare module '*.png' {
   const asset: number;
   export default asset;
 }
+
+declare module '*.webp' {
+  /** Metro's asset id. */
+  const asset: number;
+  export default asset;
+}

@@ -2,6 +2,7 @@ import { AppError } from '../../domain/errors';
 import type { Job } from '../../domain/job';
 import type { Repositories } from '../../domain/ports/repositories';
 import type { SourceVideo } from '../../domain/video';
+import { createSerialQueue } from '../serial-queue';
 import { selectJob, type AppStore } from './state';
 
 export interface JobEntry {
@@ -22,15 +23,10 @@ export interface JobRecords {
 type JobPatch = Partial<Job> & Pick<Job, 'id'>;
 
 export function createJobRecords(store: AppStore, repositories: Repositories): JobRecords {
-  let lastOperation: Promise<void> = Promise.resolve();
+  // Read-modify-write updates must not interleave.
+  const enqueueOperation = createSerialQueue();
   /** In the store but not yet in storage. A reload must not undo them. */
   const pendingPatches = new Set<JobPatch>();
-
-  /** Serialises storage access, so that read-modify-write updates never interleave. */
-  function enqueueOperation(operation: () => Promise<void>): Promise<void> {
-    lastOperation = lastOperation.then(operation, operation);
-    return lastOperation;
-  }
 
   function getEntry(jobId: string): JobEntry {
     const job = selectJob(store.getState(), jobId);

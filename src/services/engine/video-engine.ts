@@ -9,6 +9,7 @@ import { FrameWindowCache } from '../preview/frame-window';
 import { renderLivePreview } from '../preview/live-preview';
 import { renderMotionPreview } from '../preview/motion-preview';
 import { renderStills, saveThumbnail } from '../preview/stills';
+import { createSerialQueue } from '../serial-queue';
 import { detectCapability } from './detect-capability';
 import { exportVideo } from './export-video';
 import { measureSpeed } from './measure-speed';
@@ -19,6 +20,8 @@ type Operation<Result> = (task: EngineTask) => Promise<Result>;
 export function createVideoEngine(adapters: EngineAdapters): VideoEngine {
   const frameWindows = new FrameWindowCache();
   const measuredSpeeds = new Map<string, number>();
+  // A phone has few hardware decoder instances, so stills take turns.
+  const enqueueStill = createSerialQueue();
   let capability: Promise<DeviceCapability> | undefined;
   let previewController: AbortController | undefined;
   let exportController: AbortController | undefined;
@@ -61,8 +64,9 @@ export function createVideoEngine(adapters: EngineAdapters): VideoEngine {
     cancelPreview: async () => previewController?.abort(),
 
     renderStills: (uri, timesMs, maxEdge) =>
-      runOperation((task) => renderStills(task, uri, timesMs, maxEdge)),
-    saveThumbnail: (uri, thumbnailUri) => runOperation((task) => saveThumbnail(task, uri, thumbnailUri)),
+      enqueueStill(() => runOperation((task) => renderStills(task, uri, timesMs, maxEdge))),
+    saveThumbnail: (uri, thumbnailUri) =>
+      enqueueStill(() => runOperation((task) => saveThumbnail(task, uri, thumbnailUri))),
     async releaseImages(imageUris) {
       await Promise.all(imageUris.map((uri) => adapters.images.releaseImage(uri)));
     },
