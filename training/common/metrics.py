@@ -1,0 +1,17 @@
+"""Reports validation results."""
+
+import torch
+
+from training.common.footage import SOURCE_KINDS
+
+
+def measure_psnr(error: torch.Tensor) -> torch.Tensor:
+    """Returns the PSNR of each tile, capped near 54 dB so that blank tiles do not dominate a mean."""
+    return -10 * torch.log10(error.square().mean((1, 2, 3)) + (0.5 / 255) ** 2)
+
+
+def format_scores(scores: torch.Tensor) -> str:
+    """Formats `scores`, which are in equal groups ordered as `SOURCE_KINDS`."""
+    means = scores.view(len(SOURCE_KINDS), -1).mean(1)
+    groups = ", ".join(f"{kind} {mean:.2f}" for kind, mean in zip(SOURCE_KINDS, means, strict=True))
+    return f"{means.mean():.2f} dB ({groups})"

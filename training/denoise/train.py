@@ -1,0 +1,53 @@
+"""Trains the denoiser of one accuracy level."""
+
+import argparse
+
+import numpy as np
+import torch
+
+from training.common.layers import crop_border
+from training.common.trainer import add_training_arguments, compute_log_error, train_network
+from training.denoise.network import ARCHITECTURES, DenoiseNetwork
+
+BATCH_SIZE = 10
+PATCH_SIZE = 32
+ERROR_FLOOR = 6e-5
+
+
+def sample_patch(examples: np.ndarray, rng: np.random.Generator) -> np.ndarray:
+    """Returns a flipped and rotated patch. Each symmetry also permutes the luma phases."""
+    top, left = rng.integers(examples.shape[-1] - PATCH_SIZE + 1, size=2)
+    patch = examples[rng.integers(len(examples)), ..., top : top + PATCH_SIZE, left : left + PATCH_SIZE]
+    row_step, column_step, transposition = rng.integers(2, size=3) * 2 - 1
+    patch = patch[..., ::row_step, ::column_step]
+    phases = np.arange(4).reshape(2, 2)[::row_step, ::column_step]
+    if transposition > 0:
+        patch, phases = patch.swapaxes(-1, -2), phases.T
+    return patch[:, [*phases.ravel(), *rng.permutation([4, 5])]]
+
+
+def main() -> None:
+    parser = argparse.ArgumentParser(description=__doc__)
+    add_training_arguments(parser)
+    parser.add_argument("--accuracy", choices=ARCHITECTURES, required=True)
+    arguments = parser.parse_args()
+    torch.set_num_threads(1)
+
+    network = DenoiseNetwork(arguments.accuracy)
+    if arguments.initial_checkpoint:
+        network.load_state_dict(torch.load(arguments.initial_checkpoint))
+    examples = np.asarray(np.load(arguments.dataset_directory / "train.npy", mmap_mode="r"))
+    examples = examples[:, : 2 + network.neighbor_count]
+    rng = np.random.default_rng()
+
+    def compute_loss() -> torch.Tensor:
+        patches = np.stack([sample_patch(examples, rng) for _ in range(BATCH_SIZE)], 1)
+        clean, current, *neighbors = torch.from_numpy(np.ascontiguousarray(patches)) / 255
+        error = network(current, neighbors) - crop_border(clean, 1)
+        return compute_log_error(crop_border(error, 1), ERROR_FLOOR)
+
+    train_network(network, compute_loss, arguments)
+
+
+if __name__ == "__main__":
+    main()

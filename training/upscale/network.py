@@ -1,0 +1,94 @@
+"""The luma super-resolution network."""
+
+import math
+from dataclasses import dataclass, replace
+from pathlib import Path
+
+import torch
+from torch import nn
+from torch.nn import functional
+
+from training.common.layers import TiledConv, ZeroSumConv, create_trunk, crop_border, crop_to_match
+
+INTERPOLATION_KERNEL_SIZE = 5
+# Local differences between samples are about 1/8 of the range; this brings them to about 1.
+FEATURE_GAIN = 8
+
+
+@dataclass(frozen=True)
+class Architecture:
+    channel_count: int
+    layer_count: int
+    is_residual: bool = False
+    stem_kernel_size: int = 5
+    head_kernel_size: int = 3
+
+
+ARCHITECTURES = {
+    "normal": Architecture(channel_count=8, layer_count=4),
+    "medium": Architecture(channel_count=16, layer_count=3),
+    "high": Architecture(channel_count=24, layer_count=8, is_residual=True),
+}
+
+
+def get_architecture(accuracy: str, factor: int) -> Architecture:
+    if accuracy == "normal" and factor > 2:
+        # The head grows with the square of `factor`; smaller kernels keep the total under 3,000.
+        return replace(ARCHITECTURES[accuracy], stem_kernel_size=3, head_kernel_size=1)
+    return ARCHITECTURES[accuracy]
+
+
+def create_bicubic_kernels(factor: int) -> torch.Tensor:
+    """Returns one kernel per output phase, shaped [factor * factor, 1, 5, 5]."""
+    size = INTERPOLATION_KERNEL_SIZE
+    impulses = torch.eye(size * size).view(-1, 1, size, size)
+    responses = functional.interpolate(impulses, scale_factor=factor, mode="bicubic")
+    centre = crop_border(responses, size // 2 * factor)
+    return centre.reshape(size * size, -1).T.reshape(-1, 1, size, size)
+
+
+class UpscaleNetwork(nn.Module):
+    """A learned linear interpolation filter plus a non-linear residual, for a whole `factor`."""
+
+    def __init__(self, accuracy: str, factor: int) -> None:
+        super().__init__()
+        architecture = get_architecture(accuracy, factor)
+        channel_count = architecture.channel_count
+        self.factor = factor
+        self.stem = ZeroSumConv(1, channel_count, architecture.stem_kernel_size)
+        self.trunk = create_trunk(channel_count, architecture.layer_count, architecture.is_residual)
+        self.head = TiledConv(channel_count, factor**2, architecture.head_kernel_size)
+        self.interpolation = ZeroSumConv(1, factor**2, INTERPOLATION_KERNEL_SIZE, bias=False)
+        self.register_buffer("bicubic", create_bicubic_kernels(factor), persistent=False)
+        for parameter in (self.stem.bias, self.head.weight, self.head.bias, self.interpolation.weight):
+            nn.init.zeros_(parameter)
+
+    def compute_interpolation_weight(self) -> torch.Tensor:
+        return self.bicubic + self.interpolation.compute_weight()
+
+    def compute_residual(self, luma: torch.Tensor) -> torch.Tensor:
+        return self.head(self.trunk(self.stem(luma * FEATURE_GAIN))) / FEATURE_GAIN
+
+    def forward(self, luma: torch.Tensor) -> torch.Tensor:
+        """Upscales `luma` [N, 1, H, W], less the border that unpadded convolutions consume."""
+        residual = self.compute_residual(luma)
+        interpolated = functional.conv2d(luma, self.compute_interpolation_weight())
+        phases = crop_to_match(interpolated, residual) + crop_to_match(residual, interpolated)
+        return functional.pixel_shuffle(phases, self.factor)
+
+
+def load_network(checkpoint: Path, accuracy: str) -> UpscaleNetwork:
+    weights = torch.load(checkpoint)
+    network = UpscaleNetwork(accuracy, math.isqrt(len(weights["head.bias"])))
+    network.load_state_dict(weights)
+    return network.eval()
+
+
+def transfer_weights(source: UpscaleNetwork, target: UpscaleNetwork) -> None:
+    """Copies `source` into `target`, interpolating the output phases where the factors differ."""
+    weights = source.state_dict()
+    for name in ("head.weight", "head.bias", "interpolation.weight"):
+        phases = weights[name].reshape(1, source.factor, source.factor, -1).permute(0, 3, 1, 2)
+        phases = functional.interpolate(phases, target.factor, mode="bilinear")
+        weights[name] = phases.permute(0, 2, 3, 1).reshape(-1, *weights[name].shape[1:])
+    target.load_state_dict(weights)

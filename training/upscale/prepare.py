@@ -1,0 +1,109 @@
+"""Generates pairs of degraded and clean luma tiles for each scale."""
+
+import argparse
+from pathlib import Path
+
+import cv2
+import numpy as np
+
+from training.common.ffmpeg import compress_h264, scale_luma
+from training.common.footage import (
+    SEQUENCE_LENGTH,
+    SOURCE_KINDS,
+    SOURCE_PROBABILITIES,
+    Footage,
+    join_mosaic,
+    load_footage,
+    sample_sequence,
+    split_mosaic,
+)
+
+GRID_SIZE = 6
+SCALE_FILTERS = ("bicubic", "area", "lanczos", "bilinear")
+CLEAN_FILTER_PROBABILITIES = (0.7, 0.14, 0.12, 0.04)
+COMPRESSED_FILTER_PROBABILITIES = (0.3, 0.55, 0.08, 0.07)
+CRF_RANGE = (18, 29)
+FRAMES_PER_COMPRESSED_MOSAIC = 2
+
+# Scale: (clean mosaic count, compressed mosaic count).
+MOSAIC_COUNTS = {1.5: (30, 8), 2: (90, 50), 3: (40, 14), 4: (90, 26)}
+
+# Name: (scale, filter, CRF or None for no compression).
+VALIDATION_CASES = {
+    "2x": (2, "bicubic", None),
+    "2x-compressed": (2, "area", 23),
+    "1.5x": (1.5, "bicubic", None),
+    "3x": (3, "bicubic", None),
+    "4x": (4, "bicubic", None),
+}
+
+
+def generate_pairs(
+    footage: Footage,
+    kinds: np.ndarray,
+    scale: float,
+    scale_filter: str,
+    crf: float | None,
+    rng: np.random.Generator,
+) -> tuple[np.ndarray, np.ndarray]:
+    """Returns the degraded and the clean tiles of one mosaic whose sources are `kinds`."""
+    frame_count = 1 if crf is None else SEQUENCE_LENGTH
+    tiles = np.stack([sample_sequence(footage, kind, frame_count, 1, rng)[:, 0] for kind in kinds])
+    clean = join_mosaic(tiles)
+    size = round(clean.shape[-1] / scale)
+    degraded = scale_luma(clean, size, scale_filter)
+    if crf is not None:
+        chroma = np.full((frame_count, 2, size // 2, size // 2), 128, np.uint8)
+        degraded, _ = compress_h264(degraded, chroma, crf)
+        indices = rng.choice(frame_count, FRAMES_PER_COMPRESSED_MOSAIC, replace=False)
+        degraded, clean = degraded[indices], clean[indices]
+    return (
+        np.concatenate(split_mosaic(degraded, GRID_SIZE)),
+        np.concatenate(split_mosaic(clean, GRID_SIZE)),
+    )
+
+
+def write_training_set(footage: Footage, scale: float, directory: Path) -> None:
+    rng = np.random.default_rng(round(scale * 10))
+    clean_count, compressed_count = MOSAIC_COUNTS[scale]
+    pairs = []
+    for crf in [None] * clean_count + list(rng.uniform(*CRF_RANGE, compressed_count)):
+        probabilities = COMPRESSED_FILTER_PROBABILITIES if crf else CLEAN_FILTER_PROBABILITIES
+        scale_filter = rng.choice(SCALE_FILTERS, p=probabilities)
+        kinds = rng.choice(SOURCE_KINDS, GRID_SIZE**2, p=SOURCE_PROBABILITIES)
+        pairs.append(generate_pairs(footage, kinds, scale, scale_filter, crf, rng))
+    degraded, clean = zip(*pairs, strict=True)
+    np.save(directory / f"train-{scale}x-degraded.npy", np.concatenate(degraded))
+    np.save(directory / f"train-{scale}x-clean.npy", np.concatenate(clean))
+
+
+def write_validation_sets(footage: Footage, directory: Path) -> None:
+    """Writes each case with its tiles in equal groups, ordered as `SOURCE_KINDS`."""
+    for name, degradation in VALIDATION_CASES.items():
+        rng = np.random.default_rng(0)
+        pairs = [
+            generate_pairs(footage, np.repeat(kind, GRID_SIZE**2), *degradation, rng) for kind in SOURCE_KINDS
+        ]
+        degraded, clean = zip(*pairs, strict=True)
+        np.save(directory / f"validation-{name}-degraded.npy", np.concatenate(degraded))
+        np.save(directory / f"validation-{name}-clean.npy", np.concatenate(clean))
+
+
+def main() -> None:
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument("footage_directory", type=Path)
+    parser.add_argument("dataset_directory", type=Path)
+    arguments = parser.parse_args()
+    cv2.setNumThreads(0)
+    arguments.dataset_directory.mkdir(parents=True, exist_ok=True)
+
+    rng = np.random.default_rng(0)
+    footage = load_footage(arguments.footage_directory, "validation", rng)
+    write_validation_sets(footage, arguments.dataset_directory)
+    footage = load_footage(arguments.footage_directory, "train", rng)
+    for scale in MOSAIC_COUNTS:
+        write_training_set(footage, scale, arguments.dataset_directory)
+
+
+if __name__ == "__main__":
+    main()
