@@ -1,0 +1,62 @@
+/** A one-dimensional filter: output `i` is the sum over taps `t` of `weights[i][t] * input[starts[i] + t]`. */
+export interface ResamplingFilter {
+  tapCount: number;
+  /** May lie outside the input. */
+  starts: number[];
+  weights: number[][];
+}
+
+export interface Kernel {
+  radius: number;
+  evaluate(distance: number): number;
+}
+
+export interface AxisMapping {
+  /** Input samples per output sample. */
+  step: number;
+  /** Position of a sample within its own cell, from 0 to 1, in both input and output. */
+  siting: number;
+}
+
+export const LANCZOS_3: Kernel = {
+  radius: 3,
+  evaluate: (distance) => sinc(distance) * sinc(distance / 3),
+};
+
+/** Rings less than Lanczos. */
+export const CATMULL_ROM: Kernel = {
+  radius: 2,
+  evaluate: (distance) =>
+    distance < 1
+      ? (1.5 * distance - 2.5) * distance ** 2 + 1
+      : ((-0.5 * distance + 2.5) * distance - 4) * distance + 2,
+};
+
+/** Computes each output's weights at its exact phase. A reduction widens the kernel to prevent aliasing. */
+export function createResamplingFilter(
+  kernel: Kernel,
+  { step, siting }: AxisMapping,
+  outputLength: number,
+): ResamplingFilter {
+  const indices = Array.from({ length: outputLength }, (_, index) => index);
+  if (step === 1) return { tapCount: 1, starts: indices, weights: indices.map(() => [1]) };
+
+  const kernelScale = Math.max(1, step);
+  const support = kernel.radius * kernelScale;
+  const tapCount = Math.ceil(2 * support);
+  const centers = indices.map((index) => (index + siting) * step - siting);
+  const starts = centers.map((center) => Math.floor(center - support) + 1);
+  const weights = centers.map((center, index) => {
+    const taps = Array.from({ length: tapCount }, (_, tap) => {
+      const distance = Math.abs(starts[index]! + tap - center) / kernelScale;
+      return distance < kernel.radius ? kernel.evaluate(distance) : 0;
+    });
+    const total = taps.reduce((sum, weight) => sum + weight);
+    return taps.map((weight) => weight / total);
+  });
+  return { tapCount, starts, weights };
+}
+
+function sinc(value: number): number {
+  return value === 0 ? 1 : Math.sin(Math.PI * value) / (Math.PI * value);
+}
