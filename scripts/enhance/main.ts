@@ -2,7 +2,8 @@
 import { existsSync, realpathSync, statSync } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
 import path from 'node:path';
-import { toAppError } from '../../src/domain/errors';
+import { AppError, toAppError } from '../../src/domain/errors';
+import { describeWarning, ERROR_MESSAGES } from '../../src/ui/text/messages';
 import { parseCommandLine, type CommandOptions } from './options';
 import type { JobOutcome, JobSuccess } from './run-job';
 
@@ -13,7 +14,7 @@ async function enhanceFile(args: string[]): Promise<void> {
   const partialPath = path.join(path.dirname(options.outputPath), `.burnish-${process.pid}.partial`);
   try {
     const outcome = await runOnPlatform({ ...options, outputPath: partialPath });
-    if ('errorCode' in outcome) throw new Error(`${outcome.errorCode}: ${outcome.message}`);
+    if ('errorCode' in outcome) throw new AppError(outcome.errorCode, outcome.message);
     await rename(partialPath, options.outputPath);
     printSummary(options.outputPath, outcome);
   } finally {
@@ -43,7 +44,7 @@ function printSummary(
   { plan, outputUri, frameCount, bytes, elapsedMs }: JobSuccess,
 ): void {
   const { width, height, scale, limit } = plan.size;
-  for (const warning of plan.warnings) console.warn(`Warning: ${warning}`);
+  for (const warning of plan.warnings) console.warn(describeWarning(warning, plan.hdr).title);
   if (limit) console.warn(`Scale ${scale.toFixed(2)} is the largest within the ${limit} limit`);
   const container = path.extname(outputUri).slice(1);
   const seconds = (elapsedMs / 1000).toFixed(2);
@@ -52,11 +53,16 @@ function printSummary(
   );
 }
 
+function printError({ code, message }: AppError): void {
+  const { title, detail } = ERROR_MESSAGES[code];
+  console.error(code === 'internal' ? message : `${title} ${detail}\n${code}: ${message}`);
+}
+
 // Dawn keeps the event loop alive, so the exit is explicit.
 enhanceFile(process.argv.slice(2)).then(
   () => process.exit(0),
   (error: unknown) => {
-    console.error(toAppError(error).message);
+    printError(toAppError(error));
     process.exit(1);
   },
 );
