@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
+import type { FileMode } from 'expo-file-system';
 import type {
   DirectoryEntry,
   FileEntry,
@@ -8,7 +9,8 @@ import type {
   FileSystem,
 } from '../../src/infrastructure/phone/files/file-system';
 
-const FILE_MODES = { ReadOnly: 'r', WriteOnly: 'r+' };
+/** Node's flags for the same behaviour: neither mode creates or truncates a file. */
+const FILE_MODES = { ReadOnly: 'r' as FileMode, WriteOnly: 'r+' as FileMode };
 
 /** A stand-in for expo-file-system that is as strict as the real one about missing and existing entries. */
 export function createNodeFileSystem(rootDirectory: string): FileSystem {
@@ -59,7 +61,7 @@ class NodeDirectory extends NodeEntry implements DirectoryEntry {
   }
 }
 
-export class NodeFile extends NodeEntry implements FileEntry {
+class NodeFile extends NodeEntry implements FileEntry {
   get size(): number {
     return fs.statSync(this.path).size;
   }
@@ -89,7 +91,7 @@ export class NodeFile extends NodeEntry implements FileEntry {
   }
 }
 
-class NodeFileHandle implements FileHandle {
+export class NodeFileHandle implements FileHandle {
   offset = 0;
 
   constructor(private readonly descriptor: number) {}

@@ -6,7 +6,7 @@ import { onTestFinished } from 'vitest';
 
 export const X264 = '-c:v libx264 -preset veryfast';
 export const X265 = '-c:v libx265 -preset ultrafast -tag:v hvc1';
-export const HLG_TAGS = '-color_primaries bt2020 -color_trc arib-std-b67 -colorspace bt2020nc';
+const HLG_TAGS = '-color_primaries bt2020 -color_trc arib-std-b67 -colorspace bt2020nc';
 
 /** Deleted when the test ends. */
 export function createTestDirectory(): string {
@@ -39,3 +39,37 @@ export function probeStreams(filePath: string): Record<string, unknown>[] {
   const commandArguments = ['-v', 'error', '-show_streams', '-count_frames', '-of', 'json', filePath];
   return JSON.parse(execFileSync('ffprobe', commandArguments, { encoding: 'utf8' })).streams;
 }
+
+/** Like an iPhone's portrait HDR clip: 10-bit HEVC HLG, 64x48 before a rotation, with AAC sound. */
+export function generateHlgClip(filePath: string): string {
+  const video = `${X265} -pix_fmt yuv420p10le ${HLG_TAGS}`;
+  const unrotated = generateClip(
+    `${filePath}.mp4`,
+    '64x48',
+    6,
+    `-f lavfi -i sine=duration=0.2 ${video} -c:a aac`,
+  );
+  // ffmpeg 6 replaced the `rotate` tag with an input option.
+  const hasRotationOption = runFfmpeg(['-h', 'full']).includes('-display_rotation');
+  const input = hasRotationOption
+    ? ['-display_rotation', '90', '-i', unrotated]
+    : ['-i', unrotated, '-metadata:s:v', 'rotate=90'];
+  runFfmpeg([...input, '-c', 'copy', filePath]);
+  return filePath;
+}
+
+/** What ffprobe reports for the HLG clip at 1.5x and 60 fps. */
+export const ENHANCED_HLG_STREAMS = [
+  {
+    codec_name: 'hevc',
+    profile: 'Main 10',
+    width: 96,
+    height: 72,
+    nb_read_frames: '12',
+    color_transfer: 'arib-std-b67',
+    color_primaries: 'bt2020',
+    color_space: 'bt2020nc',
+    side_data_list: [{ rotation: 90 }],
+  },
+  { codec_name: 'aac' },
+];

@@ -1,3 +1,4 @@
+import type { FileMode } from 'expo-file-system';
 import { AppError, toAppError, type ErrorCode } from '../../../domain/errors';
 import type { StoredPath } from '../../../domain/video';
 
@@ -6,7 +7,7 @@ export interface FileSystem {
   /** The first segment is a URI. The others are plain text, which the constructor percent-encodes. */
   readonly File: new (...segments: string[]) => FileEntry;
   readonly Directory: new (...segments: string[]) => DirectoryEntry;
-  readonly FileMode: Record<'ReadOnly' | 'WriteOnly', string>;
+  readonly FileMode: Record<'ReadOnly' | 'WriteOnly', FileMode>;
   /** The root of every StoredPath. Never persisted, because iOS moves the app's container in an update. */
   readonly storageUri: string;
   readonly cacheUri: string;
@@ -25,7 +26,7 @@ export interface FileEntry extends Entry {
   readonly size: number;
   readonly parentDirectory: DirectoryEntry;
   create(options: { intermediates: boolean; overwrite: boolean }): void;
-  open(mode: string): FileHandle;
+  open(mode: FileMode): FileHandle;
   copy(destination: Entry): Promise<void>;
   /** Afterwards, this object refers to `destination`. */
   move(destination: Entry): Promise<void>;
