@@ -7,7 +7,12 @@ import { createColorTags, IDENTITY_MATRIX, type SequenceInfo } from './sequence-
 interface Obu {
   type: number;
   payload: Uint8Array;
+  /** Including the header. */
+  bytes: Uint8Array;
 }
+
+/** The fixed fields of an av1C record, which OBUs may follow. */
+export const AV1_RECORD_HEADER_SIZE = 4;
 
 const OBU_TYPES = { sequenceHeader: 1, metadata: 5 };
 const METADATA_TYPES = { contentLightLevel: 1, masteringDisplay: 2 };
@@ -16,16 +21,26 @@ const PROFILES = { high: 1, professional: 2 };
 /** Reads the sequence header and HDR metadata of a key frame. Throws a RangeError if it is malformed. */
 export function parseAv1KeyFrame(data: Uint8Array): SequenceInfo & { hdrMetadata: HdrMetadata } {
   const obus = splitObus(data);
-  const sequenceHeader = obus.find(({ type }) => type === OBU_TYPES.sequenceHeader);
-  if (!sequenceHeader) throw new RangeError(`None of the ${obus.length} OBUs is a sequence header`);
   const masteringDisplay = findMetadata(obus, METADATA_TYPES.masteringDisplay);
   return {
-    ...readSequenceHeader(new BitReader(sequenceHeader.payload)),
+    ...readSequenceHeader(new BitReader(findSequenceHeader(obus).payload)),
     hdrMetadata: {
       masteringDisplay: masteringDisplay && convertFixedPointMasteringDisplay(masteringDisplay),
       contentLightLevel: findMetadata(obus, METADATA_TYPES.contentLightLevel)?.subarray(0, 4),
     },
   };
+}
+
+/** Returns an av1C record that holds the sequence header, which Apple's decoder requires. */
+export function completeAv1Record(record: Uint8Array, keyFrame: Uint8Array): Uint8Array {
+  if (record.length > AV1_RECORD_HEADER_SIZE) return record;
+  return concatBytes([record, findSequenceHeader(splitObus(keyFrame)).bytes]);
+}
+
+function findSequenceHeader(obus: Obu[]): Obu {
+  const sequenceHeader = obus.find(({ type }) => type === OBU_TYPES.sequenceHeader);
+  if (!sequenceHeader) throw new RangeError(`None of the ${obus.length} OBUs is a sequence header`);
+  return sequenceHeader;
 }
 
 function splitObus(data: Uint8Array): Obu[] {
@@ -38,11 +53,13 @@ function splitObus(data: Uint8Array): Obu[] {
   }
 
   while (offset < data.length) {
+    const start = offset;
     const header = readUint(data, offset++, 1);
     if (header & 0b100) offset++; // obu_extension_header
     const size = header & 0b10 ? readLeb128() : Math.max(0, data.length - offset);
-    obus.push({ type: (header >> 3) & 0xf, payload: sliceBytes(data, offset, size) });
+    const payload = sliceBytes(data, offset, size);
     offset += size;
+    obus.push({ type: (header >> 3) & 0xf, payload, bytes: data.subarray(start, offset) });
   }
   return obus;
 }

@@ -1,5 +1,5 @@
 import type { HdrMetadata, VideoCodec } from '../../domain/ports/codecs';
-import { parseAv1KeyFrame } from './av1';
+import { AV1_RECORD_HEADER_SIZE, parseAv1KeyFrame } from './av1';
 import { concatBytes } from './bytes';
 import { parseDecoderRecord, splitPacket } from './decoder-record';
 import { getNalType, isNalCodec, isSps, NAL_TYPES, type NalCodec } from './nal-units';
@@ -14,7 +14,6 @@ export interface BitstreamInfo extends SequenceInfo {
   hasDolbyVisionRpu: boolean;
 }
 
-const AV1_RECORD_HEADER_SIZE = 4;
 const DEFAULT_INFO: BitstreamInfo = {
   bitDepth: 8,
   colorTags: {},

@@ -1,4 +1,5 @@
 import type { StreamConfig, VideoPacket } from '../../domain/ports/codecs';
+import { completeAv1Record } from './av1';
 import { buildCodecString, buildDecoderRecord, parseDecoderRecord, splitPacket } from './decoder-record';
 import { isNalCodec, isSps, joinLengthPrefixed, NAL_LENGTH_SIZE, type NalCodec } from './nal-units';
 
@@ -9,7 +10,7 @@ export interface StreamConverter {
 
 /**
  * Brings an H.264 or H.265 stream, Annex B or not, to one form: a decoder record and 4-byte length prefixes.
- * `rewriteSps` is applied to each SPS in the record and in key frames. Other codecs pass through unchanged.
+ * `rewriteSps` is applied to each SPS in the record and in key frames. Other codecs' packets are unchanged.
  */
 export function createStreamConverter(
   config: StreamConfig,
@@ -17,7 +18,11 @@ export function createStreamConverter(
   rewriteSps: (codec: NalCodec, sps: Uint8Array) => Uint8Array = (_, sps) => sps,
 ): StreamConverter {
   const { codec, description } = config;
-  if (!isNalCodec(codec)) return { config, convertPacket: ({ data }) => data };
+  if (!isNalCodec(codec)) {
+    const record =
+      codec === 'av1' && description ? completeAv1Record(description, firstKeyFrame) : description;
+    return { config: { ...config, description: record }, convertPacket: ({ data }) => data };
+  }
 
   const rewriteNalUnits = (nalUnits: Uint8Array[]) =>
     nalUnits.map((nalUnit) => (isSps(codec, nalUnit) ? rewriteSps(codec, nalUnit) : nalUnit));

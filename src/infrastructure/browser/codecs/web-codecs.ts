@@ -1,6 +1,6 @@
 import type { EncoderSupport } from '../../../domain/capability';
 import type { VideoCodecs } from '../../../domain/ports/codecs';
-import { probeEncoderSupport } from './encoder-config';
+import { probeEncoderSupport } from './encoder-support';
 import { canDecode, decodePackets } from './web-decoder';
 import { createWebEncoder } from './web-encoder';
 
