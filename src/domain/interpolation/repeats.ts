@@ -14,7 +14,7 @@ const MAX_REPEAT_CHANGE = 6;
 const MAX_REPEAT_CHANGE_RATIO = 0.12;
 
 /** Animation on threes at 24 fps holds a picture for 125 ms. A longer hold is a real pause. */
-export const MAX_HOLD_US = 140_000;
+const MAX_HOLD_US = 140_000;
 
 /**
  * Finds frames that only repeat the picture before them. The threshold is relative to the changes on both
@@ -45,6 +45,7 @@ export class RepeatFilter<Frame extends MeasuredFrame> {
   }
 }
 
-function isNegligible({ change }: MeasuredFrame, reference: MeasuredFrame): boolean {
-  return change < Math.min(MAX_REPEAT_CHANGE, reference.change * MAX_REPEAT_CHANGE_RATIO);
+/** Whether `change` is mere coding noise beside the change of an adjacent frame. */
+export function isNegligible({ change }: { change: number }, adjacent: { change: number }): boolean {
+  return change < Math.min(MAX_REPEAT_CHANGE, adjacent.change * MAX_REPEAT_CHANGE_RATIO);
 }

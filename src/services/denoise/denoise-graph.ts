@@ -2,7 +2,7 @@ import { getChromaSize } from '../../domain/frame';
 import type { Size } from '../../domain/geometry';
 import type { Model } from '../../domain/graph/graph';
 import type { GraphBuilder, Value } from '../../domain/graph/graph-builder';
-import { addGrid, addPixelSize, addResize, addSample } from '../interpolation/sampling';
+import { addGrid, addPixelSize, addResize, addSample } from '../frames/sampling';
 import type { TensorPicture } from '../pipeline/stage';
 import { readModelInteger } from '../tiling/model-metadata';
 import type { StripGraphBuilder, StripWindow } from '../tiling/strip-graph-builder';

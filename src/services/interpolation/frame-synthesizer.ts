@@ -1,5 +1,6 @@
 import type { ComputeSession, Tensor } from '../../domain/ports/compute';
 import type { TensorPicture } from '../pipeline/stage';
+import { joinStrips, subsampleStrips } from '../tiling/strips';
 import { buildFieldsGraph, buildTrajectoryGraph } from './fields-graph';
 import type { InterpolationLayout } from './layout';
 import type { InterpolationModels } from './models';
@@ -55,20 +56,18 @@ export async function createFrameSynthesizer(
     session.upload(Float32Array.from(values), 'float32', [1, values.length, 1, 1]);
 
   function renderPicture(inputs: Record<string, Tensor>): TensorPicture {
-    const { height } = layout.frameSize;
-    const strips: TensorPicture[] = [];
-    for (let row = 0; row < height; row += layout.stripHeight) {
+    const strips = layout.strips.startRows.map((row) => {
       const startRow = uploadScalars(row);
-      strips.push(renderProgram.run({ ...inputs, startRow }));
+      const strip = renderProgram.run({ ...inputs, startRow });
       startRow.release();
-    }
-    const joinPlane = (plane: keyof TensorPicture, rowCount: number) =>
-      joinStrips(
-        session,
-        strips.map((strip) => strip[plane]),
-        rowCount,
-      );
-    return { luma: joinPlane('luma', height), chroma: joinPlane('chroma', Math.ceil(height / 2)) };
+      return strip;
+    });
+    const lumaStrips = strips.map(({ luma }) => luma);
+    const chromaStrips = strips.map(({ chroma }) => chroma);
+    return {
+      luma: joinStrips(session, layout.strips, lumaStrips),
+      chroma: joinStrips(session, subsampleStrips(layout.strips, 2), chromaStrips),
+    };
   }
 
   function preparePair(window: SynthesisWindow): PairSynthesizer {
@@ -108,14 +107,4 @@ function bindPictures(pictures: Record<string, SourcePicture>): Record<string, T
     [`${name}Chroma`, chroma],
   ]);
   return Object.fromEntries(entries);
-}
-
-/** Consumes `strips`, the last of which may extend past `rowCount`. */
-function joinStrips(session: ComputeSession, strips: Tensor[], rowCount: number): Tensor {
-  const stripHeight = strips[0]!.shape[2]!;
-  if (stripHeight === rowCount) return strips[0]!;
-  const lastStrip = session.sliceRows(strips.at(-1)!, 0, rowCount - stripHeight * (strips.length - 1));
-  const plane = session.concatRows([...strips.slice(0, -1), lastStrip]);
-  for (const strip of [...strips, lastStrip]) strip.release();
-  return plane;
 }

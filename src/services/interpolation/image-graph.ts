@@ -3,7 +3,7 @@ import type { Size } from '../../domain/geometry';
 import type { Graph } from '../../domain/graph/graph';
 import { GraphBuilder, type Value } from '../../domain/graph/graph-builder';
 import type { InterpolationLayout } from './layout';
-import { addPlanesInput, addResize } from './sampling';
+import { addPlanesInput, addResize } from '../frames/sampling';
 
 /** Reduces a frame to the YUV 4:4:4 `image` that the networks analyse. */
 export function buildImageGraph({ frameSize, imageSize }: InterpolationLayout): Graph {

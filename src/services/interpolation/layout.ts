@@ -1,5 +1,6 @@
 import { countPixels, type Size } from '../../domain/geometry';
 import type { Accuracy } from '../../domain/job';
+import { roundUp, type StripPlan } from '../tiling/strips';
 
 /** The sizes and networks with which frames of one size are interpolated. */
 export interface InterpolationLayout {
@@ -12,8 +13,8 @@ export interface InterpolationLayout {
   fieldSize: Size;
   usesAlignNetwork: boolean;
   usesDetailNetwork: boolean;
-  /** Luma rows rendered in one run. Even. */
-  stripHeight: number;
+  /** The luma rows that each rendering run covers. */
+  strips: StripPlan;
 }
 
 const ACCURACY_PROFILES = {
@@ -39,8 +40,8 @@ export function planLayout(
   const imageSize = scaleLevel(frameSize, Math.min(0.5, Math.sqrt(maxImagePixelCount / pixelCount)));
   const cellSize = halveSize(imageSize);
   const fieldSize = networks.usesAlignNetwork ? imageSize : cellSize;
-  const stripHeight = roundUpToEven(frameSize.height / Math.ceil(pixelCount / maxStripPixelCount));
-  return { frameSize, imageSize, cellSize, fieldSize, stripHeight, ...networks };
+  const strips = divideRows(frameSize.height, Math.ceil(pixelCount / maxStripPixelCount));
+  return { frameSize, imageSize, cellSize, fieldSize, strips, ...networks };
 }
 
 /** Pyramid sizes from fine to coarse. The coarsest is always tiny, so the search range grows with the picture. */
@@ -53,8 +54,10 @@ export function halveSize({ width, height }: Size): Size {
   return { width: width / 2, height: height / 2 };
 }
 
-export function roundUpToEven(length: number): number {
-  return Math.ceil(length / 2) * 2;
+function divideRows(rowCount: number, stripCount: number): StripPlan {
+  const stripHeight = roundUp(rowCount / stripCount, 2);
+  const length = Math.ceil(rowCount / stripHeight);
+  return { rowCount, stripHeight, startRows: Array.from({ length }, (_, index) => index * stripHeight) };
 }
 
 function scaleLevel({ width, height }: Size, scale: number): Size {

@@ -1,9 +1,10 @@
 import type { Size } from '../../domain/geometry';
 import type { Graph, Model } from '../../domain/graph/graph';
 import { GraphBuilder, type Value } from '../../domain/graph/graph-builder';
+import { addExposureMatch } from './exposure';
 import { halveSize, listLevelSizes, type InterpolationLayout } from './layout';
 import { CHANNELS, type InterpolationModels } from './models';
-import { addGrid, addPixelSize, addPlanesInput, addResize } from './sampling';
+import { addEdgePadding, addGrid, addPixelSize, addPlanesInput, addResize } from '../frames/sampling';
 import { addMotionStatistics } from './statistics-graph';
 
 interface Estimate {
@@ -21,7 +22,8 @@ export function buildMotionGraph(
   const builder = new GraphBuilder();
   const first = addPlanesInput(builder, 'first', CHANNELS.image, imageSize);
   const second = addPlanesInput(builder, 'second', CHANNELS.image, imageSize);
-  const { flow, state } = addPyramid(builder, models.motion, first, second, imageSize);
+  const matched = addExposureMatch(builder, second, first);
+  const { flow, state } = addPyramid(builder, models.motion, first, matched, imageSize);
   const statistics = addMotionStatistics(builder, { first, second, flow }, cellSize);
   return builder.build('interpolation motion', { flow, state, statistics });
 }
@@ -50,9 +52,7 @@ function addPyramid(builder: GraphBuilder, model: Model, first: Value, second: V
 }
 
 function addLevel(builder: GraphBuilder, image: Value, size: Size): Value {
-  const padded = builder.addNode('Pad', [image, builder.addIntegers([0, 0, 1, 1, 0, 0, 1, 1])], {
-    mode: 'edge',
-  });
+  const padded = addEdgePadding(builder, image, 1);
   const taps = Array.from({ length: CHANNELS.image }, () => BINOMIAL_KERNEL).flat();
   const kernel = builder.addFloats(taps, [CHANNELS.image, 1, 3, 3]);
   const blurred = builder.addNode('Conv', [padded, kernel], { group: CHANNELS.image });

@@ -2,7 +2,8 @@ import { getChromaSize } from '../../domain/frame';
 import type { Size } from '../../domain/geometry';
 import type { Graph } from '../../domain/graph/graph';
 import { GraphBuilder, type Value } from '../../domain/graph/graph-builder';
-import { halveSize, roundUpToEven, type InterpolationLayout } from './layout';
+import { roundUp } from '../tiling/strips';
+import { halveSize, type InterpolationLayout } from './layout';
 import { CHANNELS, type InterpolationModels } from './models';
 import {
   addChannels,
@@ -12,7 +13,7 @@ import {
   addResize,
   addSample,
   addScalarsInput,
-} from './sampling';
+} from '../frames/sampling';
 
 const FIELD_NAMES = [
   'flows',
@@ -24,6 +25,9 @@ const FIELD_NAMES = [
   'blurred',
 ] as const;
 
+/** Luma rows rendered beyond each end of a strip. Sharpening reaches 2 rows and the detail network 6 more. */
+const STRIP_MARGIN = 8;
+
 interface RenderScope {
   builder: GraphBuilder;
   models: InterpolationModels;
@@ -32,7 +36,7 @@ interface RenderScope {
 }
 
 /**
- * Renders the `stripHeight` luma rows from `startRow` on, and their chroma. Every strip samples the whole
+ * Renders the strip of luma rows that begins at `startRow`, and its chroma. Every strip samples the whole
  * source frames, so motion of any length crosses strip boundaries.
  */
 export function buildRenderGraph(layout: InterpolationLayout, models: InterpolationModels): Graph {
@@ -51,16 +55,21 @@ export function buildRenderGraph(layout: InterpolationLayout, models: Interpolat
     fields: builder.addModel(models.decode, decoderInputs, FIELD_NAMES),
   };
 
-  const startRow = addScalarsInput(builder, 'startRow');
+  const { stripHeight, startRows } = layout.strips;
+  const margin = startRows.length > 1 ? STRIP_MARGIN : 0;
+  const startRow = builder.addNode('Sub', [addScalarsInput(builder, 'startRow'), margin]);
   const chromaStartRow = builder.addNode('Mul', [startRow, 0.5]);
-  const stripSize = { width: roundUpToEven(frameSize.width), height: layout.stripHeight };
+  const stripSize = { width: roundUp(frameSize.width, 2), height: stripHeight + 2 * margin };
   const lumaStrip = new Strip(builder, frameSize, stripSize, startRow);
   const chromaStrip = new Strip(builder, getChromaSize(frameSize), halveSize(stripSize), chromaStartRow);
 
   const { luma, still_weight } = addLuma(scope, lumaStrip, layout.usesDetailNetwork);
+  const chroma = addChroma(scope, chromaStrip, still_weight);
+  const visibleLuma =
+    stripSize.width === frameSize.width ? luma : builder.addSlice(luma, 3, 0, frameSize.width);
   return builder.build('interpolation render', {
-    luma: stripSize.width === frameSize.width ? luma : builder.addSlice(luma, 3, 0, frameSize.width),
-    chroma: addChroma(scope, chromaStrip, still_weight),
+    luma: margin ? builder.addSlice(visibleLuma, 2, margin, -margin) : visibleLuma,
+    chroma: margin ? builder.addSlice(chroma, 2, margin / 2, -margin / 2) : chroma,
   });
 }
 

@@ -3,7 +3,14 @@ import type { Graph } from '../../domain/graph/graph';
 import { GraphBuilder, type Value } from '../../domain/graph/graph-builder';
 import type { InterpolationLayout } from './layout';
 import { CHANNELS } from './models';
-import { addChannels, addGrid, addPlanesInput, addSample } from './sampling';
+import {
+  addChannels,
+  addEdgePadding,
+  addGrid,
+  addPlanesInput,
+  addReduce,
+  addSample,
+} from '../frames/sampling';
 
 /** Large enough to average out coding noise, small enough to notice a moving cursor. */
 const CHANGE_BLOCK = [4, 4];
@@ -42,14 +49,15 @@ export function addMotionStatistics(
     sampleLuma(second, builder.addNode('Add', [grid, flow])),
   ];
 
+  const difference = builder.addNode('Sub', unaligned);
+  const mask = addChangedMask(builder, difference);
   // A flash can mislead the motion network, and then the frames correlate better as they are.
-  const similarity = builder.addNode('Max', [
-    addCorrelation(builder, aligned),
-    addCorrelation(builder, unaligned),
-  ]);
+  const similarity = builder.addNode(
+    'Max',
+    [aligned, unaligned].map((lumas) => addCorrelation(builder, lumas, mask)),
+  );
   const residual = addMeanProduct(builder, builder.addNode('Abs', [builder.addNode('Sub', aligned)]), 255);
 
-  const difference = builder.addNode('Sub', unaligned);
   const weights = builder.addNode('Add', [builder.addNode('Mul', [difference, difference]), MIN_ENERGY]);
   const distance = builder.addNode('Div', [
     addMeanProduct(builder, builder.addNode('Abs', [flow]), weights),
@@ -58,35 +66,41 @@ export function addMotionStatistics(
   return builder.addNode('Concat', [similarity, residual, distance], { axis: 1 });
 }
 
-function addCorrelation(builder: GraphBuilder, lumas: Value[]): Value {
-  const [first, second] = lumas.map((luma) => addDetail(builder, luma)) as [Value, Value];
+/** 0 near anything that changed by less than a code, so that a logo or letterbox bars cannot hide a cut. */
+function addChangedMask(builder: GraphBuilder, difference: Value): Value {
+  const change = addFilter(builder, 'AveragePool', builder.addNode('Abs', [difference]), 1);
+  const stillness = builder.addNode('Sub', [1.5, builder.addNode('Mul', [change, 255])]);
+  const nearbyStillness = addFilter(builder, 'MaxPool', stillness, DETAIL_RADIUS + 1);
+  return builder.addNode('Clip', [builder.addNode('Sub', [1, nearbyStillness]), 0, 1]);
+}
+
+function addCorrelation(builder: GraphBuilder, lumas: Value[], mask: Value): Value {
+  const [first, second] = lumas.map((luma) => builder.addNode('Mul', [addDetail(builder, luma), mask])) as [
+    Value,
+    Value,
+  ];
   const deviations = [first, second].map((detail) =>
     builder.addNode('Sqrt', [builder.addNode('Add', [addMeanProduct(builder, detail, detail), MIN_ENERGY])]),
   );
   return builder.addNode('Div', [addMeanProduct(builder, first, second), builder.addNode('Mul', deviations)]);
 }
 
-/** High-passes `luma` and limits its amplitude, so that a logo or a letterbox edge cannot hide a cut. */
+/** High-passes `luma` and limits it to about 3 codes, so that a few strong edges do not dominate. */
 function addDetail(builder: GraphBuilder, luma: Value): Value {
-  const margins = [0, 0, DETAIL_RADIUS, DETAIL_RADIUS];
-  const padded = builder.addNode('Pad', [luma, builder.addIntegers([...margins, ...margins])], {
-    mode: 'edge',
-  });
-  const side = 2 * DETAIL_RADIUS + 1;
-  const blurred = builder.addNode('AveragePool', [padded], { kernel_shape: [side, side] });
-  return builder.addNode('Tanh', [
-    builder.addNode('Mul', [builder.addNode('Sub', [luma, blurred]), 255 / 3]),
-  ]);
+  const detail = builder.addNode('Sub', [luma, addFilter(builder, 'AveragePool', luma, DETAIL_RADIUS)]);
+  return builder.addNode('Tanh', [builder.addNode('Mul', [detail, 255 / 3])]);
+}
+
+function addFilter(
+  builder: GraphBuilder,
+  operator: 'AveragePool' | 'MaxPool',
+  plane: Value,
+  radius: number,
+): Value {
+  const side = 2 * radius + 1;
+  return builder.addNode(operator, [addEdgePadding(builder, plane, radius)], { kernel_shape: [side, side] });
 }
 
 function addMeanProduct(builder: GraphBuilder, first: Value, second: Value | number): Value {
   return addReduce(builder, 'ReduceMean', builder.addNode('Mul', [first, second]));
-}
-
-/** Reduces all axes, one at a time so that a GPU can work on the rows in parallel. */
-function addReduce(builder: GraphBuilder, operator: 'ReduceMax' | 'ReduceMean', planes: Value): Value {
-  return [3, 2, 1].reduce(
-    (value, axis) => builder.addNode(operator, [value, builder.addIntegers([axis])]),
-    planes,
-  );
 }

@@ -40,8 +40,21 @@ export function addResize(builder: GraphBuilder, planes: Value, channelCount: nu
   return builder.addNode('Resize', [planes, '', '', sizes], { mode: 'linear' });
 }
 
+export function addEdgePadding(builder: GraphBuilder, planes: Value, margin: number): Value {
+  const margins = [0, 0, margin, margin];
+  return builder.addNode('Pad', [planes, builder.addIntegers([...margins, ...margins])], { mode: 'edge' });
+}
+
 export function addChannels(builder: GraphBuilder, planes: Value, start: number, count: number): Value {
   return builder.addSlice(planes, 1, start, start + count);
+}
+
+/** Reduces all axes, one at a time so that a GPU can work on the rows in parallel. */
+export function addReduce(builder: GraphBuilder, operator: 'ReduceMax' | 'ReduceMean', planes: Value): Value {
+  return [3, 2, 1].reduce(
+    (value, axis) => builder.addNode(operator, [value, builder.addIntegers([axis])]),
+    planes,
+  );
 }
 
 function listCentres(length: number, sampleCount: number): number[] {

@@ -1,0 +1,1 @@
+"""Training and export of the frame interpolation networks. See docs/interpolation.md."""
