@@ -1,8 +1,12 @@
+import { onTestFinished } from 'vitest';
+import { createNodeGpu } from '../../dev/node-gpu';
 import type { Graph, GraphInput, Shape } from '../../src/domain/graph/graph';
 import { GraphBuilder, type Value } from '../../src/domain/graph/graph-builder';
 import type { ComputeSession } from '../../src/domain/ports/compute';
 import { TYPED_ARRAYS } from '../../src/infrastructure/compute/tensor-layout';
 import { countElements } from '../../src/infrastructure/onnx/shapes';
+import { DeviceContext } from '../../src/infrastructure/gpu/device-context';
+import { GpuSession } from '../../src/infrastructure/gpu/gpu-session';
 import { createTestSession } from './compute';
 
 /** A GraphBuilder with shorthands for graphs of random inputs and weights. */
@@ -40,6 +44,19 @@ export function buildTestGraph(defineGraph: DefineGraph): Graph {
   return builder.build('test', Object.fromEntries(outputs));
 }
 
+export async function requestTestAdapter(): Promise<GPUAdapter> {
+  const adapter = await (await createNodeGpu()).requestAdapter();
+  if (!adapter) throw new Error('There is no WebGPU adapter');
+  return adapter;
+}
+
+/** A session on a device of its own with WebGPU's default limits, destroyed when the current test ends. */
+export async function createDeviceSession(adapter: GPUAdapter, requiredFeatures: GPUFeatureName[] = []) {
+  const device = await adapter.requestDevice({ requiredFeatures });
+  onTestFinished(() => device.destroy());
+  return { device, session: new GpuSession(new DeviceContext(device)) };
+}
+
 /** Runs `graph` on repeatable random inputs, and returns the elements of all outputs. */
 export async function runOnRandomInputs(session: ComputeSession, graph: Graph): Promise<number[]> {
   const program = await session.compile(graph);
@@ -75,7 +92,7 @@ function createInputData({ type, shape }: GraphInput, seed: number): ArrayBuffer
 }
 
 /** Uniform in -1 to 1, from the Park-Miller generator. */
-function createRandomValues(count: number, seed: number): number[] {
+export function createRandomValues(count: number, seed: number): number[] {
   const modulus = 2 ** 31 - 1;
   let state = ((seed + 1) * 987_654_321) % modulus;
   return Array.from({ length: count }, () => {

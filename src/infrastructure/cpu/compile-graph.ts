@@ -5,6 +5,7 @@ import { inferTypes } from '../onnx/infer-types';
 import { removeDeadCode } from '../onnx/remove-dead-code';
 import type { RunRequest } from './graph-runner';
 import { allocateHostMemory } from './host-memory';
+import { rewriteGraph } from './rewrites/rewrite-graph';
 
 export interface CompiledGraph {
   model: RunRequest['model'];
@@ -17,11 +18,12 @@ let modelCount = 0;
 /** Serializes `graph` for the runners, each of which creates its onnxruntime session on first use. */
 export function compileGraph(graph: Graph): CompiledGraph {
   const liveGraph = removeDeadCode(graph);
-  const outputs = inferTypes(liveGraph).outputs.map((output) => ({
+  const typed = inferTypes(liveGraph);
+  const outputs = typed.outputs.map((output) => ({
     name: output.name,
     ...getOutputLayout(output),
   }));
-  const encoded = encodeGraph(liveGraph);
+  const encoded = encodeGraph(removeDeadCode(rewriteGraph(liveGraph, typed)));
   const bytes = new Uint8Array(allocateHostMemory(encoded.length));
   bytes.set(encoded);
   return { model: { id: modelCount++, bytes }, inputs: graph.inputs, outputs };

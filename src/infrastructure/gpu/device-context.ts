@@ -13,9 +13,11 @@ export async function openDeviceContext(gpu: GPU): Promise<DeviceContext> {
     const adapter = await gpu.requestAdapter({ powerPreference: 'high-performance' });
     if (!adapter) throw new Error('There is no WebGPU adapter');
     const { maxBufferSize, maxStorageBufferBindingSize, maxStorageBuffersPerShaderStage } = adapter.limits;
+    // A software adapter emulates f16, and then compiles a network about ten times more slowly.
+    const hasFastFloat16 = adapter.features.has('shader-f16') && !adapter.info.isFallbackAdapter;
     const device = await adapter.requestDevice({
       label: 'compute',
-      requiredFeatures: adapter.features.has('shader-f16') ? ['shader-f16'] : [],
+      requiredFeatures: hasFastFloat16 ? ['shader-f16'] : [],
       requiredLimits: { maxBufferSize, maxStorageBufferBindingSize, maxStorageBuffersPerShaderStage },
     });
     return new DeviceContext(device);
@@ -27,7 +29,7 @@ export async function openDeviceContext(gpu: GPU): Promise<DeviceContext> {
 /** A device and the compiled code that its sessions share. */
 export class DeviceContext {
   private readonly target: CompilerTarget;
-  private readonly compiledGraphs = new LruCache<string, CompiledGraph>(MAX_COMPILED_GRAPH_COUNT);
+  private readonly compiledGraphs = new LruCache<string, Promise<CompiledGraph>>(MAX_COMPILED_GRAPH_COUNT);
   private readonly pipelines = new LruCache<string, Promise<GPUComputePipeline>>(MAX_PIPELINE_COUNT);
   private readonly lossListeners = new Set<(error: AppError) => void>();
 
@@ -68,7 +70,7 @@ export class DeviceContext {
     return { result, checked };
   }
 
-  getCompiledGraph(graph: Graph): CompiledGraph {
+  getCompiledGraph(graph: Graph): Promise<CompiledGraph> {
     return this.compiledGraphs.getOrCreate(getGraphKey(graph), () => compileGraph(graph, this.target));
   }
 

@@ -76,7 +76,7 @@ export class GpuSession implements ComputeSession {
   private async createProgram(graph: Graph): Promise<Program> {
     this.operations.throwIfAborted();
     const { context } = this.resources;
-    const compiled = context.getCompiledGraph(graph);
+    const compiled = await context.getCompiledGraph(graph);
     const pipelines = await Promise.all(
       compiled.kernels.map(({ label, source }) => context.getPipeline(label, source)),
     );

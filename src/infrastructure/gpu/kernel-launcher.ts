@@ -53,10 +53,7 @@ export function createKernelLauncher(
 }
 
 /** Ranges of thread rows, each small enough for one dispatch and one submission. */
-export function splitIntoBands({
-  threads,
-  work,
-}: Pick<Kernel, 'threads' | 'work'>): { startRow: number; endRow: number }[] {
+function splitIntoBands({ threads, work }: Kernel): { startRow: number; endRow: number }[] {
   const workgroupRowCount = Math.ceil(threads.height / WORKGROUP_SIZE.height);
   const affordableCount = Math.floor((workgroupRowCount * MAX_SLICE_WORK) / work);
   const bandHeight = Math.max(1, Math.min(affordableCount, MAX_WORKGROUP_COUNT)) * WORKGROUP_SIZE.height;

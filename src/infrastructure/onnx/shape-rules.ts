@@ -8,7 +8,7 @@ import {
   getSliceRanges,
   getWindow,
 } from './operator-parameters';
-import { areShapesEqual, countElements, createRange, replaceAxis } from './shapes';
+import { areShapesEqual, countElements, createRange, replaceAxis, type NchwShape } from './shapes';
 import {
   createNodeError,
   findConstantInput,
@@ -27,8 +27,6 @@ export function inferOutputShapes(node: TypedNode, outputCount: number): Shape[]
   return [inferShape(node)];
 }
 
-type Nchw = [number, number, number, number];
-
 const ELEMENTWISE_OPERATORS = [
   ['Identity', 'Cast', 'Relu', 'LeakyRelu', 'PRelu', 'Sigmoid', 'Tanh', 'Clip'],
   ['Exp', 'Log', 'Pow', 'Sqrt', 'Abs', 'Neg', 'Reciprocal', 'Floor', 'Round'],
@@ -40,7 +38,7 @@ const SHAPE_RULES: Record<string, (node: TypedNode) => Shape> = {
   Concat: inferConcat,
   Conv: inferConv,
   DepthToSpace: (node) => {
-    const [batch, channels, height, width] = getInput(node, 0).shape as Nchw;
+    const [batch, channels, height, width] = getInput(node, 0).shape as NchwShape;
     const block = getNumberAttribute(node, 'blocksize');
     return [batch, channels / block ** 2, height * block, width * block];
   },
@@ -63,7 +61,7 @@ const SHAPE_RULES: Record<string, (node: TypedNode) => Shape> = {
   Slice: (node) => getSliceRanges(node).map(({ count }) => count),
   Softmax: (node) => getInput(node, 0).shape,
   SpaceToDepth: (node) => {
-    const [batch, channels, height, width] = getInput(node, 0).shape as Nchw;
+    const [batch, channels, height, width] = getInput(node, 0).shape as NchwShape;
     const block = getNumberAttribute(node, 'blocksize');
     return [batch, channels * block ** 2, height / block, width / block];
   },
@@ -104,7 +102,7 @@ function inferWindow(node: TypedNode): Shape {
 
 function inferConv(node: TypedNode): Shape {
   const channelCount = getInput(node, 0).shape[1];
-  const weightShape = getInput(node, 1).shape as Nchw;
+  const weightShape = getInput(node, 1).shape as NchwShape;
   if (weightShape[1] * getNumberAttribute(node, 'group', 1) !== channelCount) {
     throw createNodeError(node, `weights [${weightShape}] do not fit ${channelCount} input channels`);
   }

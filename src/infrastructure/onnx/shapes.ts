@@ -1,5 +1,7 @@
 import type { Shape } from '../../domain/graph/graph';
 
+export type NchwShape = [batchSize: number, channelCount: number, height: number, width: number];
+
 export function countElements(shape: Shape): number {
   return shape.reduce((count, size) => count * size, 1);
 }

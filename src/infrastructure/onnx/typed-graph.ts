@@ -34,6 +34,11 @@ export function getInput(node: TypedNode, index: number): TypedValue {
   return input;
 }
 
+/** The output of a single-output node. */
+export function getOutput(node: TypedNode): TypedValue {
+  return node.outputs[0]!;
+}
+
 /** The elements of a constant input, or undefined if the input is omitted or empty. */
 export function findConstantInput(node: TypedNode, index: number): number[] | undefined {
   const input = node.inputs[index];

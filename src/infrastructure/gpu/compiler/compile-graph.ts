@@ -30,7 +30,7 @@ export interface CompiledGraph {
 export type ExternalBuffer = TensorLayout & { name: string; buffer: BufferDescription };
 
 /** Compiles a graph to fused WGSL kernels. Needs no device. */
-export function compileGraph(source: Graph, target: CompilerTarget): CompiledGraph {
+export async function compileGraph(source: Graph, target: CompilerTarget): Promise<CompiledGraph> {
   const lowered = lowerGraph(inferTypes(removeDeadCode(source)));
   const graph = createOperationGraph(lowered);
   const plans = planKernels(graph, target.maxStorageBufferCount);
@@ -43,8 +43,24 @@ export function compileGraph(source: Graph, target: CompilerTarget): CompiledGra
       name: source.outputs[index]!,
       buffer: getBuffer(output),
     })),
-    kernels: plans.map((plan) => generateKernel(plan, layout)),
+    kernels: await generateKernels(plans, layout),
   };
+}
+
+/** On a phone the compiler shares its thread with the screen, and a large graph takes seconds without a JIT. */
+const MAX_BLOCKING_MS = 30;
+
+async function generateKernels(plans: KernelPlan[], layout: GraphLayout): Promise<Kernel[]> {
+  const kernels: Kernel[] = [];
+  let deadline = Date.now() + MAX_BLOCKING_MS;
+  for (const plan of plans) {
+    if (Date.now() > deadline) {
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      deadline = Date.now() + MAX_BLOCKING_MS;
+    }
+    kernels.push(generateKernel(plan, layout));
+  }
+  return kernels;
 }
 
 function chooseLayout(

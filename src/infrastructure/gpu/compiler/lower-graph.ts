@@ -5,11 +5,11 @@ import { areShapesEqual, countElements, replaceAxis } from '../../onnx/shapes';
 import {
   getEnumAttribute,
   getInput,
+  getOutput,
   type TypedGraph,
   type TypedNode,
   type TypedValue,
 } from '../../onnx/typed-graph';
-import { getOutput } from '../operators/operation';
 
 /** Elements that one thread combines in a step of a reduction. */
 const REDUCTION_RUN_LENGTH = 64;

@@ -1,7 +1,7 @@
-import type { TypedGraph, TypedNode, TypedValue } from '../../onnx/typed-graph';
+import { getOutput, type TypedGraph, type TypedNode, type TypedValue } from '../../onnx/typed-graph';
 import { createOperation } from '../operators/create-operation';
 import { ELEMENTWISE_OPERATIONS } from '../operators/elementwise';
-import { countChannels, getOutput, getPlaneSize, type Operation } from '../operators/operation';
+import { countChannels, getPlaneSize, type Operation } from '../operators/operation';
 
 /** Maps each computed value to its definition, in topological order. Inputs and constants have no entry. */
 export type OperationGraph = Map<TypedValue, Definition>;

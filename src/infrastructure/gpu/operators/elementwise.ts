@@ -1,7 +1,13 @@
-import { getInput, getNumberAttribute, type TypedNode, type TypedValue } from '../../onnx/typed-graph';
+import {
+  getInput,
+  getNumberAttribute,
+  getOutput,
+  type TypedNode,
+  type TypedValue,
+} from '../../onnx/typed-graph';
 import { createStaticIndex, type Index } from '../wgsl/indices';
 import { formatLiteral, getScalarType, type FloatType, type Operand } from '../wgsl/scalars';
-import { countPixels, getOutput, type Operation, type OperationFactory } from './operation';
+import { countPixels, type Operation, type OperationFactory } from './operation';
 
 /** An omitted optional input is undefined in `operands`. */
 type Formula = (operands: (Operand | undefined)[], node: TypedNode, floatType: FloatType) => string;

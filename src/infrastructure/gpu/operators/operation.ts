@@ -48,10 +48,6 @@ export type OperationFactory = (node: TypedNode) => Operation;
 
 export type NchwIndices = [batch: Index, channel: Index, row: Index, column: Index];
 
-export function getOutput(node: TypedNode): TypedValue {
-  return node.outputs[0]!;
-}
-
 export function getPlaneSize(shape: Shape): { height: number; width: number } {
   return { height: shape[shape.length - 2] ?? 1, width: shape[shape.length - 1] ?? 1 };
 }

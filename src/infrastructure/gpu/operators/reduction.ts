@@ -1,9 +1,15 @@
 import { getAxis } from '../../onnx/operator-parameters';
 import { replaceAxis } from '../../onnx/shapes';
-import { createNodeError, getEnumAttribute, getInput, type TypedNode } from '../../onnx/typed-graph';
+import {
+  createNodeError,
+  getEnumAttribute,
+  getInput,
+  getOutput,
+  type TypedNode,
+} from '../../onnx/typed-graph';
 import { checkBounds, flattenIndices, selectValue } from '../wgsl/indices';
 import { accumulateInLoop, accumulateUnrolled, MAXIMUM, MINIMUM, SUM } from './accumulate';
-import { getOutput, isChannelAxis, LOAD_SIZE, type Operation } from './operation';
+import { isChannelAxis, LOAD_SIZE, type Operation } from './operation';
 
 const REDUCERS = { ReduceSum: SUM, ReduceMin: MINIMUM, ReduceMax: MAXIMUM };
 

@@ -1,7 +1,13 @@
 import type { Shape } from '../../../domain/graph/graph';
 import { getPermutation } from '../../onnx/operator-parameters';
 import { areShapesEqual, countElements } from '../../onnx/shapes';
-import { getEnumAttribute, getInput, getNumberAttribute, type TypedNode } from '../../onnx/typed-graph';
+import {
+  getEnumAttribute,
+  getInput,
+  getNumberAttribute,
+  getOutput,
+  type TypedNode,
+} from '../../onnx/typed-graph';
 import {
   addIndices,
   createStaticIndex,
@@ -13,7 +19,7 @@ import {
   type Index,
 } from '../wgsl/indices';
 import type { ShaderBuilder } from '../wgsl/shader-builder';
-import { getOutput, isChannelAxis, type NchwIndices, type Operation } from './operation';
+import { isChannelAxis, type NchwIndices, type Operation } from './operation';
 
 export function createTranspose(node: TypedNode): Operation {
   const value = getInput(node, 0);

@@ -1,6 +1,12 @@
 import { getAxis, getPadding, getSliceRanges } from '../../onnx/operator-parameters';
 import { getStrides, replaceAxis, resolveIndex } from '../../onnx/shapes';
-import { findConstantInput, getEnumAttribute, getInput, type TypedNode } from '../../onnx/typed-graph';
+import {
+  findConstantInput,
+  getEnumAttribute,
+  getInput,
+  getOutput,
+  type TypedNode,
+} from '../../onnx/typed-graph';
 import {
   addIndices,
   checkBounds,
@@ -16,7 +22,7 @@ import {
 } from '../wgsl/indices';
 import { formatLiteral, getScalarType, type Operand } from '../wgsl/scalars';
 import type { ShaderBuilder } from '../wgsl/shader-builder';
-import { getOutput, isChannelAxis, type EmitContext, type Operation } from './operation';
+import { isChannelAxis, type EmitContext, type Operation } from './operation';
 
 /** Larger offsets are crop positions or frame sizes, which must not appear in the source. */
 const MAX_LITERAL_OFFSET = 16;
