@@ -12,7 +12,7 @@ export interface Dispatch {
   pipeline: GPUComputePipeline;
   /** Called during submission, so that a validation error is captured. */
   getBindGroup(): GPUBindGroup;
-  workgroups: { width: number; height: number };
+  workgroups: { width: number; height: number; depth: number };
   work: number;
 }
 
@@ -86,7 +86,8 @@ function encodeCommands(device: GPUDevice, commands: (Dispatch | BufferCopy)[]):
       pass ??= encoder.beginComputePass();
       pass.setPipeline(command.pipeline);
       pass.setBindGroup(0, command.getBindGroup());
-      pass.dispatchWorkgroups(command.workgroups.width, command.workgroups.height);
+      const { width, height, depth } = command.workgroups;
+      pass.dispatchWorkgroups(width, height, depth);
     } else {
       pass?.end();
       pass = undefined;

@@ -49,7 +49,7 @@ export function copyBytes(resources: SessionResources, copy: BufferCopy): void {
   queue.addDispatch({
     pipeline,
     getBindGroup: () => context.device.createBindGroup({ layout: pipeline.getBindGroupLayout(0), entries }),
-    workgroups: { width: WORKGROUPS_PER_ROW, height: Math.ceil(maxWordCount / WORDS_PER_ROW) },
+    workgroups: { width: WORKGROUPS_PER_ROW, height: Math.ceil(maxWordCount / WORDS_PER_ROW), depth: 1 },
     work: copy.byteLength,
   });
   memory.uniforms.release(uniform);

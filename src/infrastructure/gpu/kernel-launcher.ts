@@ -32,6 +32,7 @@ export function createKernelLauncher(
     const workgroups = {
       width: Math.ceil(threads.width / WORKGROUP_SIZE.width),
       height: Math.ceil((endRow - startRow) / WORKGROUP_SIZE.height),
+      depth: threads.depth,
     };
 
     function createBindGroup(buffers: GPUBuffer[]): GPUBindGroup {

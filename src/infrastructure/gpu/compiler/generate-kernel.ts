@@ -11,6 +11,7 @@ import {
   type Index,
 } from '../wgsl/indices';
 import { ShaderBuilder, WORKGROUP_SIZE, type BufferDescription } from '../wgsl/shader-builder';
+import { getChannelSliceSize } from './channel-slices';
 import { createEvaluator, type Evaluator, type GraphLayout } from './evaluator';
 import type { Block, KernelPlan } from './kernel-plan';
 import type { ValueStorage } from './value-storage';
@@ -27,6 +28,7 @@ export interface Kernel {
 }
 
 interface ThreadGrid {
+  depth: number;
   height: number;
   width: number;
 }
@@ -42,7 +44,7 @@ export function generateKernel(plan: KernelPlan, layout: GraphLayout): Kernel {
   const generator = { shader, evaluate: createEvaluator(shader, plan, layout), storages: layout.storages };
   const root = plan.outputs[0]!;
   const threads = plan.block
-    ? emitBlockKernel(generator, plan.outputs, plan.block)
+    ? emitBlockKernel(generator, plan.outputs, plan.block, getChannelSliceSize(plan.outputs, layout))
     : emitFlatKernel(generator, root);
   const { buffers, parameters } = shader;
   return { label: root.name, source: shader.buildSource(), buffers, parameters, threads, work: plan.work };
@@ -59,13 +61,19 @@ function emitFlatKernel({ shader, evaluate, storages }: Generator, value: TypedV
     return evaluate(value, unflattenIndex(shader, offset, value.shape));
   });
   shader.addStatement(`${shader.bindBuffer(buffer, 'read_write')}[${word}] = ${packLanes(lanes)};`);
-  return { height: Math.ceil(wordCount / width), width };
+  return { depth: 1, height: Math.ceil(wordCount / width), width };
 }
 
-function emitBlockKernel(generator: Generator, outputs: TypedValue[], block: Block): ThreadGrid {
+function emitBlockKernel(
+  generator: Generator,
+  outputs: TypedValue[],
+  block: Block,
+  sliceSize: number | undefined,
+): ThreadGrid {
   const { shader } = generator;
   const plane = getPlaneSize(outputs[0]!.shape);
   const threads = {
+    depth: sliceSize ? countChannels(outputs[0]!.shape) / sliceSize : 1,
     height: Math.ceil(plane.height / block.height),
     width: Math.ceil(plane.width / block.width),
   };
@@ -80,11 +88,18 @@ function emitBlockKernel(generator: Generator, outputs: TypedValue[], block: Blo
     });
   const rows = listPositions('thread.y', 'height', 2);
   const columns = listPositions('thread.x', 'width', 3);
+  const firstChannel = sliceSize
+    ? transformIndex(createDynamicIndex('thread.z', 0, threads.depth - 1), sliceSize, 0)
+    : createStaticIndex(0);
 
   // Producers first, and channels outermost: results are stored, and leave their registers, as early as possible.
   for (const value of [...outputs].reverse()) {
-    for (const channel of createRange(countChannels(value.shape))) {
-      const channelIndices = unflattenIndex(shader, createStaticIndex(channel), value.shape.slice(0, -2));
+    for (const channel of createRange(sliceSize ?? countChannels(value.shape))) {
+      const channelIndices = unflattenIndex(
+        shader,
+        transformIndex(firstChannel, 1, channel),
+        value.shape.slice(0, -2),
+      );
       for (const row of rows) {
         for (const column of columns) {
           const pixel = [row.index, column.index].slice(Math.max(0, 2 - value.shape.length));

@@ -1,6 +1,4 @@
-import type { Attributes, Shape } from '../../../domain/graph/graph';
 import { getAxis, getPermutation, getReducedAxes } from '../../onnx/operator-parameters';
-import { inferOutputShapes } from '../../onnx/shape-rules';
 import { areShapesEqual, countElements, replaceAxis } from '../../onnx/shapes';
 import {
   getEnumAttribute,
@@ -10,6 +8,8 @@ import {
   type TypedNode,
   type TypedValue,
 } from '../../onnx/typed-graph';
+import { LoweredGraphBuilder } from './lowered-graph-builder';
+import { cancelTranspose } from './cancel-transpose';
 
 /** Elements that one thread combines in a step of a reduction. */
 const REDUCTION_RUN_LENGTH = 64;
@@ -24,6 +24,10 @@ export function lowerGraph(graph: TypedGraph): TypedGraph {
   const builder = new LoweredGraphBuilder();
   const replacements = new Map<TypedValue, TypedValue>();
   const resolveValue = (value: TypedValue) => replacements.get(value) ?? value;
+  for (const input of graph.inputs.filter((candidate) => benefitsFromInterleaving(graph, candidate))) {
+    builder.namePrefix = `${graph.name}/${input.name}`;
+    replacements.set(input, builder.addNode('Copy', [input], {}, input.shape));
+  }
   for (const original of graph.nodes) {
     const node = { ...original, inputs: original.inputs.map((input) => input && resolveValue(input)) };
     builder.namePrefix = node.name;
@@ -44,30 +48,10 @@ export function lowerGraph(graph: TypedGraph): TypedGraph {
   return { ...graph, outputs, nodes: builder.getLiveNodes(outputs) };
 }
 
-class LoweredGraphBuilder {
-  namePrefix = '';
-  readonly producers = new Map<TypedValue, TypedNode>();
-
-  append(node: TypedNode): TypedValue {
-    this.producers.set(getOutput(node), node);
-    return getOutput(node);
-  }
-
-  /** Adds a node whose output has the type of its first input. */
-  addNode(operator: string, inputs: TypedValue[], attributes: Attributes = {}, shape?: Shape): TypedValue {
-    const name = `${this.namePrefix}.${this.producers.size}`;
-    const node: TypedNode = { name, operator, inputs, outputs: [], attributes };
-    node.outputs.push({ name, type: inputs[0]!.type, shape: shape ?? inferOutputShapes(node, 1)[0]! });
-    return this.append(node);
-  }
-
-  getLiveNodes(outputs: TypedValue[]): TypedNode[] {
-    const liveValues = new Set(outputs);
-    for (const value of liveValues) {
-      for (const input of this.producers.get(value)?.inputs ?? []) if (input) liveValues.add(input);
-    }
-    return [...this.producers.values()].filter((node) => liveValues.has(getOutput(node)));
-  }
+/** Several GridSample nodes load a quarter as often from a copy whose channels are interleaved. */
+function benefitsFromInterleaving({ nodes }: TypedGraph, input: TypedValue): boolean {
+  const samplers = nodes.filter(({ operator, inputs }) => operator === 'GridSample' && inputs[0] === input);
+  return samplers.length > 1 && input.shape[1]! > 2;
 }
 
 /** Returns the values that replace the node's outputs. */
@@ -167,4 +151,5 @@ const LOWERING_RULES: Record<string, LoweringRule> = {
   ReduceSum: lowerReduction,
   Softmax: lowerSoftmax,
   Split: lowerSplit,
+  Transpose: (builder, node) => [cancelTranspose(builder, node) ?? builder.append(node)],
 };

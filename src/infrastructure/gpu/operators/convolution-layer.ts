@@ -7,7 +7,7 @@ import {
   type TypedValue,
 } from '../../onnx/typed-graph';
 import { createRange } from '../../onnx/shapes';
-import { formatVector, VECTOR_WIDTH, type FloatType, type Operand } from '../wgsl/scalars';
+import { VECTOR_WIDTH, type FloatType } from '../wgsl/scalars';
 import { createSlidingWindow, type SlidingWindow } from './window';
 
 /** The parameters of a Conv node. */
@@ -22,7 +22,8 @@ export interface ConvolutionLayer {
   tapCount: number;
   /** [outputCount, inputCount, tapCount]. Every graph that inlines a model shares this array. */
   weights: Float32Array;
-  biases: number[];
+  /** Shared like `weights`. */
+  biases: ArrayLike<number> | undefined;
 }
 
 export function readConvolutionLayer(node: TypedNode): ConvolutionLayer {
@@ -38,7 +39,7 @@ export function readConvolutionLayer(node: TypedNode): ConvolutionLayer {
     outputCount: shape[0]!,
     tapCount: window.height * window.width,
     weights,
-    biases: findConstantInput(node, 2) ?? [],
+    biases: findConstantInput(node, 2) && getInput(node, 2).data,
   };
 }
 
@@ -60,12 +61,8 @@ export function getWeightVector(
   );
 }
 
-export function formatBiasVector(
-  { biases }: ConvolutionLayer,
-  outputVector: number,
-  type: FloatType,
-): Operand {
-  return formatVector(biases.slice(outputVector * VECTOR_WIDTH), type);
+export function getBiasVector({ biases }: ConvolutionLayer, outputVector: number): number[] {
+  return createRange(VECTOR_WIDTH).map((lane) => biases?.[outputVector * VECTOR_WIDTH + lane] ?? 0);
 }
 
 export function countVectors(channelCount: number): number {
@@ -76,10 +73,12 @@ export function countVectors(channelCount: number): number {
 export function cacheByWeights<Result>(
   convert: (layer: ConvolutionLayer, type: FloatType) => Result,
 ): typeof convert {
-  const caches = { f32: new WeakMap<Float32Array, Result>(), f16: new WeakMap<Float32Array, Result>() };
+  const cache = new WeakMap<Float32Array, { biases: unknown; type: FloatType; result: Result }>();
   return (layer, type) => {
-    const result = caches[type].get(layer.weights) ?? convert(layer, type);
-    caches[type].set(layer.weights, result);
+    const cached = cache.get(layer.weights);
+    if (cached?.type === type && cached.biases === layer.biases) return cached.result;
+    const result = convert(layer, type);
+    cache.set(layer.weights, { biases: layer.biases, type, result });
     return result;
   };
 }

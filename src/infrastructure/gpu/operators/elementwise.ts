@@ -20,6 +20,8 @@ const FORMULAS: Record<string, Formula> = {
     const raised = min ? `max(${x}, ${min})` : `${x}`;
     return max ? `min(${raised}, ${max})` : raised;
   },
+  // Lowering adds Copy to move a value into the layout of intermediate values.
+  Copy: ([x]) => `${x}`,
   Div: ([a, b]) => `${a} / ${b}`,
   Exp: ([x]) => `exp(${x})`,
   Floor: ([x]) => `floor(${x})`,

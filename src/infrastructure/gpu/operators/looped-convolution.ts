@@ -3,6 +3,7 @@ import { encodeFloat16 } from '../wgsl/float16';
 import {
   createDynamicIndex,
   createStaticIndex,
+  divideIndex,
   formatIndex,
   selectValue,
   transformIndex,
@@ -13,7 +14,7 @@ import type { BufferDescription, ShaderBuilder } from '../wgsl/shader-builder';
 import {
   cacheByWeights,
   countVectors,
-  formatBiasVector,
+  getBiasVector,
   getWeightVector,
   type ConvolutionLayer,
 } from './convolution-layer';
@@ -35,15 +36,16 @@ export function createLoopedConvolution(layer: ConvolutionLayer): Operation {
     work: layer.inputCount * layer.tapCount,
     needsStaticChannels: true,
     blockSize: BLOCK_SIZE,
+    channelBlockSize: BLOCK_CHANNEL_COUNT,
     bindsWeights: true,
     emit(context, indices) {
-      const [batch, { offset: channel }, row, column] = indices as NchwIndices;
+      const [batch, channel, row, column] = indices as NchwIndices;
       const rowPhase = row.offset % BLOCK_SIZE;
       const columnPhase = column.offset % BLOCK_SIZE;
-      const channelPhase = channel % BLOCK_CHANNEL_COUNT;
+      const channelPhase = channel.offset % BLOCK_CHANNEL_COUNT;
       const origin: NchwIndices = [
         batch,
-        createStaticIndex(channel - channelPhase),
+        transformIndex(channel, 1, -channelPhase),
         transformIndex(row, 1, -rowPhase),
         transformIndex(column, 1, -columnPhase),
       ];
@@ -51,16 +53,20 @@ export function createLoopedConvolution(layer: ConvolutionLayer): Operation {
         emitBlock(context, layer, origin),
       );
       const sum = sums[Math.floor(channelPhase / VECTOR_WIDTH)]![rowPhase * BLOCK_SIZE + columnPhase];
-      return `${sum}.${COMPONENTS[channel % VECTOR_WIDTH]}`;
+      return `${sum}.${COMPONENTS[channelPhase % VECTOR_WIDTH]}`;
     },
   };
 }
 
-/** One 4×4 matrix for each output vector, tap and input vector, in that order. A column is an input channel. */
+/**
+ * For each output vector: a 4×4 matrix whose columns are the bias, then one for each tap and input vector, whose
+ * columns are input channels. No trained number is in the source, so layers of equal shape share a pipeline.
+ */
 const packWeights = cacheByWeights((layer, type): BufferDescription => {
   const values: number[] = [];
   const paddedInputCount = countVectors(layer.inputCount) * VECTOR_WIDTH;
   for (let vector = 0; vector < countVectors(layer.outputCount); vector++) {
+    for (let column = 0; column < VECTOR_WIDTH; column++) values.push(...getBiasVector(layer, vector));
     for (let tap = 0; tap < layer.tapCount; tap++) {
       for (let input = 0; input < paddedInputCount; input++)
         values.push(...getWeightVector(layer, vector, input, tap));
@@ -82,18 +88,20 @@ function emitBlock(
   origin: NchwIndices,
 ): Operand[][] {
   const { input, window, outputCount, tapCount } = layer;
-  const [batch, { offset: firstChannel }, row, column] = origin;
+  const [batch, firstChannel, row, column] = origin;
   const inputVectorCount = countVectors(layer.inputCount);
-  const outputVectors = createRange(countVectors(outputCount)).splice(
-    firstChannel / VECTOR_WIDTH,
-    BLOCK_VECTOR_COUNT,
+  const firstVector = divideIndex(shader, firstChannel, VECTOR_WIDTH).quotient;
+  const vectorCount = Math.min(BLOCK_VECTOR_COUNT, countVectors(outputCount) - firstVector.max);
+  const matricesPerVector = 1 + tapCount * inputVectorCount;
+  const biasOffsets = createRange(vectorCount).map((vector) =>
+    shader.define(formatIndex(transformIndex(firstVector, matricesPerVector, vector * matricesPerVector))),
   );
   const outputPixels = createRange(BLOCK_SIZE).flatMap((y) =>
     createRange(BLOCK_SIZE).map((x) => [transformIndex(row, 1, y), transformIndex(column, 1, x)]),
   );
   const weights = shader.bindBuffer(packWeights(layer, floatType), 'read');
-  const sums = outputVectors.map((vector) =>
-    outputPixels.map(() => shader.declareVariable(formatBiasVector(layer, vector, floatType))),
+  const sums = biasOffsets.map((offset) =>
+    outputPixels.map(() => shader.declareVariable(shader.define(`${weights}[${offset}][0]`))),
   );
 
   function emitStep(tapRow: Index, tapColumn: Index, inputVector: Index): void {
@@ -112,11 +120,9 @@ function emitBlock(
     const tapOffset = shader.define(
       `(${formatIndex(tapRow)} * ${window.width} + ${formatIndex(tapColumn)}) * ${inputVectorCount}`,
     );
-    outputVectors.forEach((vector, vectorIndex) => {
-      const vectorOffset = vector * tapCount * inputVectorCount;
-      const matrix = shader.define(
-        `${weights}[${vectorOffset} + ${tapOffset} + ${formatIndex(inputVector)}]`,
-      );
+    biasOffsets.forEach((biasOffset, vectorIndex) => {
+      const firstMatrix = shader.define(`${biasOffset} + 1 + ${tapOffset}`);
+      const matrix = shader.define(`${weights}[${firstMatrix} + ${formatIndex(inputVector)}]`);
       sums[vectorIndex]!.forEach((sum, pixelIndex) => {
         const products = samples[pixelIndex]!.map((sample, lane) => `${matrix}[${lane}] * ${sample}`);
         shader.addStatement(`${sum} = ${sum} + ${products.join(' + ')};`);

@@ -21,6 +21,8 @@ export interface Operation {
   needsStaticChannels?: boolean;
   /** Needs each thread to compute an aligned square of output pixels with this side. */
   blockSize?: number;
+  /** Exception to `needsStaticChannels`: the index may have a dynamic part that is a multiple of this. */
+  channelBlockSize?: number;
   /** Binds a buffer of its own, in addition to those of `reads`. */
   bindsWeights?: boolean;
   emit(context: EmitContext, indices: Index[]): Operand;

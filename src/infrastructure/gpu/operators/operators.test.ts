@@ -204,6 +204,23 @@ const CASES: Record<string, DefineGraph> = {
     pads: [0, 3, 1, 1],
   }),
   'looped 1×1 Conv': defineConvolution([24, 101, 1, 1]),
+  'looped Conv with PRelu and a residual': (builder) => {
+    const input = addImage(builder, 24);
+    const activation = builder.addNode('PRelu', [
+      builder.addConvolution(input, [24, 24, 3, 3]),
+      builder.addRandomFloats([24, 1, 1]),
+    ]);
+    return builder.addNode('Add', [activation, input]);
+  },
+  'Gather of rows between two Transposes': (builder) => {
+    const addTranspose = (value: string) => builder.addNode('Transpose', [value], { perm: [0, 1, 3, 2] });
+    const rows = builder.addNode(
+      'Gather',
+      [addTranspose(addImage(builder)), builder.addIntegers([8, 0, 3])],
+      { axis: 2 },
+    );
+    return addTranspose(builder.addNode('Mul', [rows, builder.addRandomFloats([1, 1, 3, 1])]));
+  },
   'depthwise Conv': defineConvolution([3, 1, 1, 5], { group: 3 }),
   'grouped Conv': defineConvolution([6, 2, 3, 3], { group: 2 }),
 };

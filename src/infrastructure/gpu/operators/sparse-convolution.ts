@@ -13,7 +13,7 @@ export function createSparseConvolution(layer: ConvolutionLayer): Operation {
     emit({ shader, floatType, read }, indices) {
       const [batch, { offset: output }, ...outputPixel] = indices as NchwIndices;
       const firstChannel = Math.floor((output * groupCount) / outputCount) * inputCount;
-      let sum = formatLiteral(biases[output] ?? 0, floatType);
+      let sum = formatLiteral(biases?.[output] ?? 0, floatType);
       for (let tap = 0; tap < tapCount; tap++) {
         for (let channel = 0; channel < inputCount; channel++) {
           const weight = getWeight(layer, output, channel, tap);

@@ -4,7 +4,7 @@ import { COMPONENTS, formatLiteral, formatVector, VECTOR_WIDTH, type Operand } f
 import {
   cacheByWeights,
   countVectors,
-  formatBiasVector,
+  getBiasVector,
   getWeightVector,
   type ConvolutionLayer,
 } from './convolution-layer';
@@ -49,7 +49,7 @@ function emitPixel(
   const { input, window, inputCount, outputCount } = layer;
   const zero = formatLiteral(0, floatType);
   let sums = createRange(countVectors(outputCount)).map((vector) =>
-    formatBiasVector(layer, vector, floatType),
+    formatVector(getBiasVector(layer, vector), floatType),
   );
   formatWeights(layer, floatType).forEach((tapWeights, tap) => {
     const tapIndices = unflattenIndex(shader, createStaticIndex(tap), [window.height, window.width]);

@@ -16,7 +16,7 @@ export const WORKGROUP_SIZE = { width: 16, height: 4 };
 const LOCAL_NAME = /\bv\d+\b/g;
 
 /**
- * Accumulates one compute shader in static single-assignment form. The body sees its 2D position as `thread`.
+ * Accumulates one compute shader in static single-assignment form. The body sees its position as `thread`.
  * Binding 0 is a uniform that holds the thread range and then `parameters`; `buffers` follow from binding 1.
  */
 export class ShaderBuilder {
@@ -102,9 +102,10 @@ export class ShaderBuilder {
       `@group(0) @binding(0) var<uniform> parameters: array<vec4<i32>, ${vectorCount}>;`,
       ...this.declarations,
       `@compute @workgroup_size(${WORKGROUP_SIZE.width}, ${WORKGROUP_SIZE.height})`,
-      'fn main(@builtin(global_invocation_id) invocation: vec3<u32>) {',
-      'let thread = vec2<i32>(invocation.xy) + parameters[0].xy;',
-      'if (any(thread >= parameters[0].zw)) { return; }',
+      'fn main(@builtin(global_invocation_id) invocation: vec3<u32>, @builtin(workgroup_id) group: vec3<u32>) {',
+      // Taking z from the workgroup tells the driver that loads indexed by it are uniform.
+      'let thread = vec3<i32>(vec2<i32>(invocation.xy) + parameters[0].xy, i32(group.z));',
+      'if (any(thread.xy >= parameters[0].zw)) { return; }',
       this.scopes[0]!.join('\n'),
       '}',
     ].join('\n');
