@@ -27,7 +27,7 @@ function createLayerRule(layer) {
 }
 
 export default defineConfig(
-  globalIgnores(['dist', 'build', 'public/engine', 'ios', 'android', 'test-results', '**/.expo']),
+  globalIgnores(['dist', 'build', 'dev/public', 'ios', 'android', 'test-results', '**/.expo']),
   js.configs.recommended,
   typescript.configs.recommended,
   { files: ['src/ui/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
