@@ -15,3 +15,9 @@ export function useServices(): Services {
 export function useAppState<Selection>(selector: (state: AppState) => Selection): Selection {
   return useStore(useServices().store, selector);
 }
+
+/** On a phone, a system picker or share sheet can background the app, which would interrupt the running export. */
+export function useIsSystemUiBlocked(): boolean {
+  const isPhone = useServices().library.saveTarget === 'photos';
+  return useAppState((state) => isPhone && state.activeExport !== null);
+}

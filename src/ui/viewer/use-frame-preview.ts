@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
 import { FULL_RECT, type NormalizedRect } from '../../domain/geometry';
 import type { Job } from '../../domain/job';
 import type { Preview, PreviewImage } from '../../domain/ports/video-engine';
@@ -6,7 +7,6 @@ import { useResource, type Resource } from '../hooks/use-resource';
 import { useServices } from '../hooks/use-services';
 
 const PREVIEW_DEBOUNCE_MS = 300;
-const BACKDROP_DEBOUNCE_MS = 60;
 const BACKDROP_MAX_EDGE = 960;
 
 export interface FramePreview {
@@ -35,13 +35,19 @@ export function useFramePreview(
     debounceMs: PREVIEW_DEBOUNCE_MS,
     enabled: enabled && isFocused,
   });
-  const { value: still } = useResource({
-    key: [job.id, frameMs],
-    load: async () => ({ ...(await previews.renderStills(job.id, [frameMs], BACKDROP_MAX_EDGE)), frameMs }),
+
+  const [stillMs, setStillMs] = useState(frameMs);
+  const { value: still, isPending: isStillPending } = useResource({
+    key: [job.id, stillMs],
+    load: async () => ({
+      ...(await previews.renderStills(job.id, [stillMs], BACKDROP_MAX_EDGE)),
+      frameMs: stillMs,
+    }),
     release: (images) => images.release(),
-    debounceMs: BACKDROP_DEBOUNCE_MS,
     enabled: isFocused,
   });
+  // Stills cannot be cancelled, so a drag asks for the next one only when the last has arrived.
+  if (!isStillPending && stillMs !== frameMs) setStillMs(frameMs);
 
   const previewFrameMs = preview.value?.frameMs;
   return {

@@ -8,13 +8,13 @@ import type { Playback } from '../hooks/use-playback';
 import { colors, radii, spacing } from '../theme';
 import { FittedStage, StageMessage } from './stage';
 
-/** A video without controls that fills its parent. A texture view can be clipped and scaled on Android. */
+/** A video without controls that fills its parent. */
 export function VideoSurface(props: VideoViewProps & { ref: Ref<VideoView> }) {
   return (
     <VideoView
       nativeControls={false}
       contentFit="contain"
-      surfaceType="textureView"
+
       playsInline
       allowsVideoFrameAnalysis={false}
       style={styles.video}

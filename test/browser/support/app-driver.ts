@@ -1,7 +1,9 @@
+import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import type { Locator, Page } from '@playwright/test';
 import type { ScenarioName } from '../../../dev/scenarios/scenarios';
 import type { FixtureName } from '../../fixtures/recipes';
+import { probeVideo } from '../../support/media-facts';
 import { readFixture } from '../../support/media-fixtures';
 
 const EXPORT_TIMEOUT_MS = 200_000;
@@ -30,6 +32,11 @@ export class AppDriver {
 
   getSlider(name: string): Locator {
     return this.page.getByRole('slider', { name, exact: true });
+  }
+
+  /** The zoomable picture in the Editor or in Compare. */
+  getPicture(): Locator {
+    return this.page.getByRole('application');
   }
 
   getSwitch(name: string): Locator {
@@ -95,8 +102,36 @@ export class AppDriver {
   }
 
   async waitForPreview(): Promise<void> {
-    await this.page.getByRole('application').waitFor();
+    await this.getPicture().waitFor();
     await this.page.getByRole('progressbar', { name: 'Updating preview' }).waitFor({ state: 'hidden' });
+  }
+
+  /** A hash of the pixels in the middle of the preview, where no label or control lies. */
+  async capturePicture(): Promise<string> {
+    const { x, y, width, height } = (await this.getPicture().boundingBox())!;
+    const clip = { x: x + width / 4, y: y + height / 3, width: width / 2, height: height / 3 };
+    return createHash('sha256')
+      .update(await this.page.screenshot({ clip }))
+      .digest('hex');
+  }
+
+  async captureHeldPicture(): Promise<string> {
+    await this.getPicture().hover();
+    await this.page.mouse.down();
+    await this.getText('Enhanced').waitFor({ state: 'hidden' });
+    const hash = await this.capturePicture();
+    await this.page.mouse.up();
+    return hash;
+  }
+
+  /** Starts an export of 2400 frames, and resolves once the first of them are written. */
+  async startLongExport(): Promise<void> {
+    await this.importFixture('flash-beep-20s.mp4');
+    await this.setScale(4);
+    await this.pressButton('120 fps');
+    await this.pressButton('High accuracy');
+    await this.pressButton('Start');
+    await this.getFact(/^Frame: [1-9]/).waitFor();
   }
 
   /** Resolves once Result is open. */
@@ -118,6 +153,10 @@ export class AppDriver {
       fileName: download.suggestedFilename(),
       bytes: new Uint8Array(await readFile(await download.path())),
     };
+  }
+
+  async probeSavedOutput() {
+    return probeVideo((await this.saveOutput()).bytes);
   }
 
   /** Names of the files in one directory of the app's private storage. */

@@ -23,6 +23,8 @@ import { useSyncedPlayers, type MotionSettings } from './use-synced-players';
 
 const MAX_ZOOM = 8;
 const MAX_INITIAL_ZOOM = 4;
+/** On Android, only a texture view can be clipped, scaled and overlapped. */
+const LAYER_VIDEO_PROPS = { contentFit: 'fill', surfaceType: 'textureView' } as const;
 
 interface ComparisonProps extends JobEntry {
   stage: Size;
@@ -50,22 +52,22 @@ export function Comparison({ job, source, stage, frameMs, motion }: ComparisonPr
   const players = useSyncedPlayers(activeClips, motion, originalViewRef, smoothViewRef);
 
   const original = (
-    <>
+    <View testID="original-side" style={StyleSheet.absoluteFill}>
       <ImageLayer viewport={viewport} image={preview.value?.original} isHidden={isSuperseded} />
       {activeClips && (
         <PictureLayer viewport={viewport}>
-          <VideoSurface ref={originalViewRef} player={players.original} contentFit="fill" />
+          <VideoSurface ref={originalViewRef} player={players.original} {...LAYER_VIDEO_PROPS} />
         </PictureLayer>
       )}
       <Tag label={motion ? `Original · ${formatFps(source.fps)}` : 'Original'} style={styles.leftTag} />
-    </>
+    </View>
   );
   const enhanced = (
-    <>
+    <View testID="enhanced-side" style={StyleSheet.absoluteFill}>
       <ImageLayer viewport={viewport} image={preview.value?.enhanced} isHidden={isSuperseded} />
       {activeClips && (
         <PictureLayer viewport={viewport}>
-          <VideoSurface ref={smoothViewRef} player={players.smooth} contentFit="fill" />
+          <VideoSurface ref={smoothViewRef} player={players.smooth} {...LAYER_VIDEO_PROPS} />
         </PictureLayer>
       )}
       <Tag
@@ -73,7 +75,7 @@ export function Comparison({ job, source, stage, frameMs, motion }: ComparisonPr
         isHighlighted
         style={styles.rightTag}
       />
-    </>
+    </View>
   );
 
   const resource = motion ? clips : preview;

@@ -1,12 +1,15 @@
 import { StyleSheet, View } from 'react-native';
-import { ErrorNotice } from '../../components/notice';
+import { ErrorNotice, Notice } from '../../components/notice';
 import { Spinner } from '../../components/progress';
 import { LinkRow } from '../../components/rows';
 import { Sheet } from '../../components/sheet';
 import { Text } from '../../components/text';
+import { useIsSystemUiBlocked } from '../../hooks/use-services';
+import { ERROR_MESSAGES } from '../../text/messages';
 import { colors, radii, spacing } from '../../theme';
 import type { ImportFlow } from './use-import-flow';
 
+const TITLE = 'Import a video';
 const OPTIONS = [
   {
     origin: 'photos',
@@ -20,8 +23,16 @@ const OPTIONS = [
 
 export function ImportSheet({ importFlow }: { importFlow: ImportFlow }) {
   const { isImporting, errorCode, closeSheet, startImport } = importFlow;
+  const isBlocked = useIsSystemUiBlocked();
+  if (isBlocked) {
+    return (
+      <Sheet title={TITLE} onClose={closeSheet}>
+        <Notice tone="info" {...ERROR_MESSAGES.busy} />
+      </Sheet>
+    );
+  }
   return (
-    <Sheet title="Import a video" onClose={closeSheet}>
+    <Sheet title={TITLE} onClose={closeSheet}>
       {/* A video whose first frames cannot be decoded is, to the user, a file that cannot be opened. */}
       {errorCode && <ErrorNotice code={errorCode === 'decoderFailed' ? 'unreadable' : errorCode} />}
       {isImporting ? (

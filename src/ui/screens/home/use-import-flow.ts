@@ -16,7 +16,7 @@ export interface ImportFlow {
 }
 
 export function useImportFlow(): ImportFlow {
-  const { importer } = useServices();
+  const { importer, library } = useServices();
   const navigation = useNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [isImporting, setIsImporting] = useState(false);
@@ -26,7 +26,8 @@ export function useImportFlow(): ImportFlow {
 
   async function startImport(origin: VideoOrigin | 'sample'): Promise<void> {
     setErrorCode(undefined);
-    setIsImporting(origin === 'sample');
+    // A phone's picker resolves only after it has fetched the whole video, which can take a minute.
+    setIsImporting(origin === 'sample' || library.saveTarget === 'photos');
     try {
       const jobId =
         origin === 'sample'

@@ -7,8 +7,9 @@ import { useShowError } from '../../components/error-toast';
 import { Icon } from '../../components/icon';
 import { ErrorNotice, Notice } from '../../components/notice';
 import { Text } from '../../components/text';
-import { useServices } from '../../hooks/use-services';
+import { useIsSystemUiBlocked, useServices } from '../../hooks/use-services';
 import { playSuccessHaptic } from '../../platform/haptics';
+import { ERROR_MESSAGES } from '../../text/messages';
 import { PLATFORM_WORDING } from '../../text/platform-wording';
 import { colors, spacing } from '../../theme';
 
@@ -18,6 +19,7 @@ export function DeliveryActions({ job, hasLocation }: { job: Job; hasLocation: b
   const showError = useShowError();
   const [isSaving, setIsSaving] = useState(false);
   const [errorCode, setErrorCode] = useState<ErrorCode>();
+  const isBlocked = useIsSystemUiBlocked();
   const wording = PLATFORM_WORDING[library.saveTarget];
 
   async function saveOutput(): Promise<void> {
@@ -34,6 +36,7 @@ export function DeliveryActions({ job, hasLocation }: { job: Job; hasLocation: b
 
   return (
     <>
+      {isBlocked && <Notice tone="info" {...ERROR_MESSAGES.busy} />}
       {errorCode && <ErrorNotice code={errorCode} />}
       {!errorCode && job.savedToPhotos && (
         <Notice tone="success" title="Saved" detail={wording.savedDetail} />
@@ -51,6 +54,7 @@ export function DeliveryActions({ job, hasLocation }: { job: Job; hasLocation: b
           icon="tray-arrow-down"
           label={wording.saveLabel}
           isBusy={isSaving}
+          disabled={isBlocked}
           onPress={saveOutput}
           style={styles.save}
         />
@@ -58,6 +62,7 @@ export function DeliveryActions({ job, hasLocation }: { job: Job; hasLocation: b
           <Button
             kind="secondary"
             label="Share"
+            disabled={isBlocked}
             onPress={() => library.shareOutput(job.id).catch(showError)}
             style={styles.share}
           />

@@ -1,5 +1,0 @@
-declare module '*.webp' {
-  /** Metro's asset id. */
-  const asset: number;
-  export default asset;
-}
