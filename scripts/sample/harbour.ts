@@ -1,8 +1,8 @@
 import { HEIGHT, WIDTH } from './format';
 import { hashSeed, type Painter } from './painter';
 
-const HORIZON_Y = 206;
-const SUN = { x: 512, y: 152 };
+const HORIZON_Y = 190;
+const SUN = { x: 512, y: 124 };
 const FESTIVE_COLORS = ['#e2483d', '#fff3dc', '#17898f', '#f7b733'];
 
 export function drawSkyAndSea(painter: Painter, time: number): void {
@@ -21,13 +21,13 @@ export function drawSkyAndSea(painter: Painter, time: number): void {
   painter.fillPath(`M280 ${HORIZON_Y}q70-46 120-26t90 26z`, '#c98f8d');
   painter.fillPath(`M560 ${HORIZON_Y}q40-20 80-22v22z`, '#d79684');
 
-  const seaPaint = painter.createVerticalGradient(HORIZON_Y, 320, ['#f2b184', '#3f9fa6', '#146a86']);
+  const seaPaint = painter.createVerticalGradient(HORIZON_Y, HEIGHT, ['#f2b184', '#3f9fa6', '#146a86']);
   painter.fillRect(0, HORIZON_Y, WIDTH, HEIGHT, seaPaint);
   for (let index = 0; index < 260; index++) {
     const depth = hashSeed(index);
     const spread = (hashSeed(index + 0.3) - hashSeed(index + 0.6)) * (50 + depth * 190);
     const halfWidth = (2 + depth * 6) * (1.1 + Math.sin(time * 3 + index)) * 0.6;
-    painter.fillEllipse(SUN.x + spread, HORIZON_Y + 1 + depth * 105, halfWidth, 0.45, '#fff0c8c0');
+    painter.fillEllipse(SUN.x + spread, HORIZON_Y + 1 + depth * 168, halfWidth, 0.45, '#fff0c8c0');
   }
 }
 
@@ -69,8 +69,8 @@ export function drawFerrisWheel(painter: Painter, time: number): void {
     painter.strokePath(`M${x - 5} ${y + 4}v5M${x} ${y + 4}v5M${x + 5} ${y + 4}v5`, 0.7, steel);
     painter.fillRect(x - 6, y + 8, 12, 6, FESTIVE_COLORS[(index / 2) % 4]!, [0, 0, 5, 5]);
   }
-  painter.strokePath('M-46 170L0 0L46 170', 3, steel);
-  painter.strokePath('M-27 100h54L-35 130h70L-27 100', 0.9, steel);
+  painter.strokePath('M-36 122L0 0L36 122', 3, steel);
+  painter.strokePath('M-27 92h54L-35 118h70L-27 92', 0.9, steel);
   painter.fillEllipse(0, 0, 6, 6, steel);
   painter.fillEllipse(0, 0, 2.5, 2.5, '#f7b733');
 }

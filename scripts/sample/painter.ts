@@ -42,6 +42,11 @@ export class Painter {
     this.context.fill(new Path2D(path));
   }
 
+  /** Lasts until the enclosing `drawAt` returns. */
+  clipToPath(path: string): void {
+    this.context.clip(new Path2D(path));
+  }
+
   strokePath(path: string, lineWidth: number, paint: Paint): void {
     Object.assign(this.context, { strokeStyle: paint, lineWidth, lineCap: 'round', lineJoin: 'round' });
     this.context.stroke(new Path2D(path));

@@ -16,9 +16,9 @@ export function renderFrame(time: number): string {
   drawSkyAndSea(painter, time);
   painter.drawAt(352 - time * 3, 74 - time * 4, 1.05, () => drawBalloon(painter));
   painter.drawAt(430 - time * 2, 44 - time * 2, 0.45, () => drawBalloon(painter));
-  painter.drawAt(650 - time * 16, 272, 0.9, () => drawSailboat(painter));
-  painter.drawAt(415 - time * 3, 222, 0.45, () => drawSailboat(painter));
-  painter.drawAt(536 - time * 12, 152, 1, () => drawFerrisWheel(painter, time));
+  painter.drawAt(590 - time * 22, 334, 1.1, () => drawSailboat(painter));
+  painter.drawAt(430 - time * 14, 312, 0.6, () => drawSailboat(painter));
+  painter.drawAt(536 - time * 12, 124, 1, () => drawFerrisWheel(painter, time));
   painter.drawAt(-time * 10, 0, 1, () => drawTown(painter));
   for (let index = 0; index < 5; index++) {
     const x = 150 + index * 22 + time * 34;
@@ -28,6 +28,6 @@ export function renderFrame(time: number): string {
   painter.drawAt(-time * STREET_SPEED, 0, 1, () => drawStreet(painter, time));
   // The tram is centred at the clip's midpoint, which is the frame that the Editor previews first.
   const tramX = WIDTH / 2 + (time - DURATION_SECONDS / 2) * TRAM_SPEED;
-  painter.drawAt(tramX, RAIL_Y, 1.12, () => drawTram(painter, time * (TRAM_SPEED + STREET_SPEED)));
+  painter.drawAt(tramX, RAIL_Y, 0.92, () => drawTram(painter, time * (TRAM_SPEED + STREET_SPEED)));
   return painter.canvas.toDataURL('image/jpeg', 0.98).split(',')[1]!;
 }

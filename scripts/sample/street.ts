@@ -2,32 +2,29 @@ import { HEIGHT } from './format';
 import { drawBunting } from './harbour';
 import { pickItem, type Painter } from './painter';
 
-export const RAIL_Y = 328;
+export const RAIL_Y = 240;
 const STREET_LENGTH = 900;
 const LAMP_SPACING = 290;
+const ARCH_SPACING = 152;
+const ARCH_RADIUS = 62;
+const STONE = '#ffe6c4';
 const IRON = '#20262e';
 const CREAM = '#fff6e2';
 const MAROON = '#6e1f24';
 
 export function drawStreet(painter: Painter, time: number): void {
-  const kerbY = RAIL_Y - 8;
   for (let x = 0; x < STREET_LENGTH; x += 9) {
-    painter.strokePath(`M${x} ${kerbY}v-24`, 0.9, IRON);
-    painter.strokeCircle(x + 4.5, kerbY - 19.5, 3.4, 0.6, IRON);
+    painter.strokePath(`M${x} ${RAIL_Y}v-24`, 0.9, IRON);
+    painter.strokeCircle(x + 4.5, RAIL_Y - 19.5, 3.4, 0.6, IRON);
   }
-  painter.strokePath(`M0 ${kerbY - 24}h${STREET_LENGTH}M0 ${kerbY - 4}h${STREET_LENGTH}`, 1.5, IRON);
-  painter.fillRect(0, kerbY, STREET_LENGTH, HEIGHT, '#54393f');
-  for (let row = 0; row < 7; row++) {
-    for (let x = (row % 2) * -6; x < STREET_LENGTH; x += 12) {
-      const color = pickItem(['#b98672', '#a67468', '#cb9a7e', '#93675f'], x + row * 0.37);
-      painter.fillRect(x, kerbY + 0.6 + row * 6, 11, 4.9, color, [2]);
-    }
-  }
-  painter.fillRect(0, RAIL_Y - 1, STREET_LENGTH, 4, IRON);
-  painter.fillRect(0, RAIL_Y - 1, STREET_LENGTH, 1, '#ffe3b8');
-  for (let x = -180; x < STREET_LENGTH; x += LAMP_SPACING) {
-    painter.drawAt(x, kerbY - 92, 1, () => drawBunting(painter, LAMP_SPACING, time));
-    painter.drawAt(x, kerbY, 1, () => drawLamp(painter));
+  painter.strokePath(`M0 ${RAIL_Y - 24}h${STREET_LENGTH}M0 ${RAIL_Y - 4}h${STREET_LENGTH}`, 1.5, IRON);
+  for (let x = 0; x < STREET_LENGTH; x += ARCH_SPACING) painter.drawAt(x, RAIL_Y, 1, () => drawArch(painter));
+  painter.fillRect(0, RAIL_Y, STREET_LENGTH, 10, '#55305050');
+  painter.fillRect(0, RAIL_Y, STREET_LENGTH, 6, STONE);
+  painter.fillRect(0, RAIL_Y - 1, STREET_LENGTH, 2, IRON);
+  for (let x = -55; x < STREET_LENGTH; x += LAMP_SPACING) {
+    painter.drawAt(x, RAIL_Y - 92, 1, () => drawBunting(painter, LAMP_SPACING, time));
+    painter.drawAt(x, RAIL_Y, 1, () => drawLamp(painter));
   }
 }
 
@@ -57,6 +54,32 @@ export function drawTram(painter: Painter, distance: number): void {
   painter.fillText('HARBOUR', 23, -90.3, 9, CREAM);
   painter.fillGlow(92, -28, 16, '#fff2c0');
   painter.fillEllipse(91, -28, 2.2, 4, '#ffffff');
+}
+
+/** One span of the viaduct. The origin is on the rail, above the keystone. */
+function drawArch(painter: Painter): void {
+  const edge = ARCH_SPACING / 2 + 1;
+  const centerY = ARCH_RADIUS + 24;
+  const outline = `M${-edge} 0H${edge}V${HEIGHT}H${ARCH_RADIUS}V${centerY}A1 1 0 0 0 ${-ARCH_RADIUS} ${centerY}V${HEIGHT}H${-edge}z`;
+  painter.clipToPath(outline);
+  painter.fillPath(outline, '#6b3438');
+  for (let row = 0; row < 20; row++) {
+    for (let column = -7; column < 7; column++) {
+      const color = pickItem(['#b9584a', '#a84d47', '#c96a52', '#9c4644'], ((column + 12) % 12) + row * 0.37);
+      painter.fillRect(((column + (row % 2) / 2) * ARCH_SPACING) / 12, row * 6, 11.7, 5, color, [1]);
+    }
+  }
+  painter.strokePath(`M${ARCH_RADIUS} ${centerY}A1 1 0 0 0 ${-ARCH_RADIUS} ${centerY}`, 16, STONE);
+  for (let index = 0; index <= 21; index++) {
+    const angle = (index / 21) * Math.PI;
+    const radius = ARCH_RADIUS + 8;
+    painter.strokePath(
+      `M0 ${centerY}l${Math.cos(angle) * radius} ${-Math.sin(angle) * radius}`,
+      0.7,
+      '#a8705c',
+    );
+  }
+  painter.fillRect(-edge, centerY + 2, 2 * edge, 6, STONE);
 }
 
 function drawTramWindow(painter: Painter, index: number): void {

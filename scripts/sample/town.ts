@@ -2,7 +2,7 @@ import { hashSeed, pickItem, type Painter } from './painter';
 
 const WALL_COLORS = ['#fff0d6', '#f8c471', '#f0917a', '#fbe0c0', '#8cc7c0', '#f6b3a0', '#e8705a', '#a9c6dd'];
 const SHUTTER_COLORS = ['#1f6f6b', '#2d5581', '#7c3b32'];
-const ROW_COUNT = 7;
+const ROW_COUNT = 10;
 const BAY_WIDTH = 13;
 const STOREY_HEIGHT = 17;
 
@@ -10,8 +10,8 @@ const STOREY_HEIGHT = 17;
 export function drawTown(painter: Painter): void {
   painter.drawAt(132, 24, 1, () => drawClockTower(painter));
   for (let row = 0; row < ROW_COUNT; row++) {
-    const scale = 0.62 + row * 0.07;
-    for (let x = -12; x < 185 + row * 40;) {
+    const scale = 0.62 + row * 0.05;
+    for (let x = -12; x < Math.min(185 + row * 40, 290);) {
       const seed = row * 97 + x;
       const bayCount = pickItem([2, 3, 3, 4], seed);
       const y = 78 + row * 25 + hashSeed(seed + 1) * 16 + Math.max(0, x - 150) * 0.09;

@@ -2,6 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../theme';
 import { Text } from './text';
 
+const COLUMN_WIDTHS = ['39%', '33%', '27%'] as const;
+
 export interface Fact {
   label: string;
   /** Undefined until it is known. */
@@ -18,7 +20,7 @@ export function FactGrid({ facts }: { facts: Fact[] }) {
           accessible
           role="group"
           aria-label={`${label}: ${value}`}
-          style={index % 3 === 0 ? styles.firstColumn : styles.column}
+          style={{ width: COLUMN_WIDTHS[index % COLUMN_WIDTHS.length] }}
         >
           <Text variant="caption" color="textMuted" constrained>
             {label}
@@ -41,6 +43,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
-  firstColumn: { width: '40%' },
-  column: { width: '29%' },
 });

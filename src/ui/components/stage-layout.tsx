@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { clamp } from '../../domain/geometry';
-import { useWindowLayout } from '../hooks/use-layout';
-import { spacing } from '../theme';
+import { useMeasuredSize, useWindowLayout } from '../hooks/use-layout';
+import { colors, spacing } from '../theme';
 
 /** Of the window's height. With the header and the toolbar, the picture takes the upper half. */
 const MIN_STAGE_FRACTION = 0.34;
@@ -20,6 +20,9 @@ interface StageLayoutProps {
 /** A picture above its controls, or beside them where there is room. The picture takes all spare space. */
 export function StageLayout({ stage, toolbar, footer, children }: StageLayoutProps) {
   const { width, height, isSideBySide } = useWindowLayout();
+  const [scrollSize, handleScrollLayout] = useMeasuredSize();
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = scrollSize !== undefined && contentHeight - scrollSize.height > 1;
   return (
     <View style={[styles.layout, isSideBySide && styles.sideBySideLayout]}>
       <View style={[styles.picture, isSideBySide && styles.sidePicture]}>
@@ -27,10 +30,15 @@ export function StageLayout({ stage, toolbar, footer, children }: StageLayoutPro
         {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
       </View>
       <View style={[styles.panel, isSideBySide && { width: clamp(width * 0.4, 320, 400) }]}>
-        <ScrollView tabIndex={0} contentContainerStyle={styles.controls}>
+        <ScrollView
+          tabIndex={isOverflowing ? 0 : undefined}
+          onLayout={handleScrollLayout}
+          onContentSizeChange={(_width, nextHeight) => setContentHeight(nextHeight)}
+          contentContainerStyle={styles.controls}
+        >
           {children}
         </ScrollView>
-        <View style={styles.footer}>{footer}</View>
+        <View style={[styles.footer, isOverflowing && styles.dividedFooter]}>{footer}</View>
       </View>
     </View>
   );
@@ -44,6 +52,13 @@ const styles = StyleSheet.create({
   stage: { flexGrow: 1 },
   toolbar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   panel: { flexShrink: 1 },
-  controls: { paddingHorizontal: spacing.lg, gap: spacing.sm },
-  footer: { padding: spacing.lg, paddingTop: spacing.md, gap: spacing.md },
+  controls: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs, gap: spacing.sm },
+  footer: {
+    padding: spacing.lg,
+    paddingTop: spacing.md,
+    gap: spacing.md,
+    borderTopWidth: 1,
+    borderColor: 'transparent',
+  },
+  dividedFooter: { borderColor: colors.hairline },
 });

@@ -4,12 +4,12 @@ export const CREDITS: { heading: string; entries: Message[] }[] = [
   {
     heading: 'Pictures and footage that Burnish learned from',
     entries: [
-      { title: 'CID22', detail: 'Cloudinary, with many originals from Pexels · CC BY-SA 4.0' },
+      { title: 'CID22', detail: 'Cloudinary, with many originals from Pexels\nCC BY-SA 4.0' },
       { title: 'GB82', detail: 'Gianni Rosato · CC0 1.0' },
       {
         title: 'Lomiri wallpapers',
         detail:
-          'Aitzol Berasategi, Jakub Mede and Trevor "Freespace" · CC BY 4.0\nClemens Engelhardt · CC0 1.0',
+          'Aitzol Berasategi, Jakub Mede and Trevor "Freespace" (CC BY 4.0), Clemens Engelhardt (CC0 1.0)',
       },
       { title: 'WeSaturate photographs', detail: 'WeSaturate contributors · CC0 1.0' },
       { title: 'Tears of Steel', detail: 'Blender Foundation · CC BY 3.0' },

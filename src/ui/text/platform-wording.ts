@@ -3,13 +3,13 @@ export const PLATFORM_WORDING = {
   photos: {
     saveLabel: 'Save to Photos',
     savedDetail: "It's in your photo library.",
-    deleteAfterSaveDetail: 'Frees space once a video is safely in Photos',
+    deleteAfterSaveDetail: 'Once they are safely in Photos',
     stayOpenHint: 'Keep Burnish open until it finishes.',
   },
   download: {
     saveLabel: 'Save video',
     savedDetail: 'Look for it with your downloads.',
-    deleteAfterSaveDetail: 'Frees space when the browser confirms a save',
+    deleteAfterSaveDetail: 'Once the browser confirms the save',
     stayOpenHint: 'You can switch tabs, but keep this one open.',
   },
 } as const;

@@ -71,7 +71,9 @@ export function StageError({ resource }: { resource: Resource<unknown> }) {
 function StageFrame({ source, onLayout, children }: ViewProps & { source: SourceVideo }) {
   return (
     <View onLayout={onLayout} style={styles.stage}>
-      <Thumbnail source={source} blurRadius={40} opacity={0.22} />
+      <View style={styles.glow}>
+        <Thumbnail source={source} blurRadius={40} opacity={0.24} />
+      </View>
       <View style={styles.content}>{children}</View>
     </View>
   );
@@ -79,6 +81,8 @@ function StageFrame({ source, onLayout, children }: ViewProps & { source: Source
 
 const styles = StyleSheet.create({
   stage: { flex: 1, borderRadius: radii.card, backgroundColor: colors.stage, overflow: 'hidden' },
+  // Oversized, so that the blur's faded edges fall outside the stage.
+  glow: { position: 'absolute', inset: -64 },
   content: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
   progress: {
     position: 'absolute',

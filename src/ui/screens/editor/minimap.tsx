@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
   button: {
     position: 'absolute',
     right: spacing.sm,
-    bottom: spacing.sm,
+    top: spacing.sm,
     borderRadius: radii.small,
     backgroundColor: colors.overlay,
   },

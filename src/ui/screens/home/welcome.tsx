@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
   },
   sideArt: { flexBasis: 0, aspectRatio: 1.4 },
   pitch: { width: '100%', maxWidth: 400, alignSelf: 'center', paddingVertical: spacing.xl, gap: spacing.xl },
-  shortPitch: { paddingVertical: spacing.md, gap: spacing.md },
+  shortPitch: { paddingVertical: spacing.lg, gap: spacing.md },
   sidePitch: { width: '48%', maxWidth: 360 },
   group: { gap: spacing.sm },
   privacy: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },

@@ -36,7 +36,7 @@ export function SettingsScreen() {
           />
           <SwitchRow
             title="Keep date and location"
-            detail="Carries over when and where a video was filmed"
+            detail="Copies them from the original"
             value={preferences.defaultKeepMetadata}
             onChange={(defaultKeepMetadata) => updatePreferences({ defaultKeepMetadata })}
           />
