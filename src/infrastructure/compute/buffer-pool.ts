@@ -20,12 +20,6 @@ export class BufferPool<Buffer> {
     return this.allocator.allocate(byteLength);
   }
 
-  /** Like `acquire`, but takes the smallest sufficient idle buffer of any size class before it allocates. */
-  acquireBestFit(minByteLength: number): Buffer {
-    const sizes = this.idle.map(({ byteLength }) => byteLength).filter((size) => size >= minByteLength);
-    return this.acquire(sizes.length > 0 ? Math.min(...sizes) : minByteLength);
-  }
-
   release(buffer: Buffer): void {
     this.idle.push({ buffer, byteLength: this.allocator.getByteLength(buffer) });
   }

@@ -1,5 +1,3 @@
-import { viewBytes } from '../compute/tensor-layout';
-import { WORD_BYTES } from './buffer-usage';
 import type { DeviceContext } from './device-context';
 
 /**
@@ -7,6 +5,11 @@ import type { DeviceContext } from './device-context';
  * to the screen's work only between submissions.
  */
 export const MAX_SLICE_WORK = 1e9;
+
+/** Metal blocks the submitting thread while 64 command buffers are unfinished, and two sessions may be active. */
+const MAX_UNFINISHED_SLICE_COUNT = 24;
+/** react-native-webgpu polls each asynchronous call on a timer, so completion is not awaited for every slice. */
+const SLICES_PER_FENCE = 8;
 
 export interface Dispatch {
   pipeline: GPUComputePipeline;
@@ -24,16 +27,25 @@ export interface BufferCopy {
   byteLength: number;
 }
 
-/** Batches a session's commands into submissions of bounded work. Commands take effect in call order. */
+type Command = Dispatch | BufferCopy;
+
+/**
+ * Batches a session's commands into slices of bounded work, and submits them as the GPU catches up. Commands take
+ * effect in call order.
+ */
 export class CommandQueue {
-  private commands: (Dispatch | BufferCopy)[] = [];
+  /** Resolves when every submission so far has been checked for errors. */
+  validation: Promise<void> = Promise.resolve();
+  private commands: Command[] = [];
   private work = 0;
-  private validation: Promise<void> = Promise.resolve();
+  private closedSlices: { commands: Command[]; onSubmitted: () => void }[] = [];
+  private submittedCount = 0;
+  private finishedCount = 0;
 
   constructor(private readonly context: DeviceContext) {}
 
   addDispatch(dispatch: Dispatch): void {
-    if (this.work + dispatch.work > MAX_SLICE_WORK) void this.submit();
+    if (this.work + dispatch.work > MAX_SLICE_WORK) void this.flush();
     this.work += dispatch.work;
     this.commands.push(dispatch);
   }
@@ -43,42 +55,51 @@ export class CommandQueue {
     this.commands.push(copy);
   }
 
-  /** Writes `data`, of any length, to the start of `buffer`. */
-  writeBuffer(buffer: GPUBuffer, data: ArrayBufferView): void {
-    // The write would overtake unsubmitted commands, which may use the previous contents of a recycled buffer.
-    void this.submit();
-    const { queue } = this.context.device;
-    const bytes = viewBytes(data);
-    const alignedLength = bytes.length - (bytes.length % WORD_BYTES);
-    if (alignedLength > 0) queue.writeBuffer(buffer, 0, bytes.buffer, bytes.byteOffset, alignedLength);
-    if (alignedLength < bytes.length) {
-      const lastWord = new Uint8Array(WORD_BYTES);
-      lastWord.set(bytes.subarray(alignedLength));
-      queue.writeBuffer(buffer, alignedLength, lastWord);
-    }
-  }
-
-  /** Resolves when every submission so far has been checked for errors, which may be before it has executed. */
-  submit(): Promise<void> {
-    const { commands } = this;
-    if (commands.length > 0) {
-      this.discard();
-      const { device } = this.context;
-      const { checked } = this.context.captureErrors('validation', () =>
-        device.queue.submit([encodeCommands(device, commands)]),
-      );
-      this.validation = this.validation.then(() => checked);
-    }
-    return this.validation;
+  /** Resolves when every command so far has been submitted. Never settles if they are discarded. */
+  flush(): Promise<void> {
+    const submitted = new Promise<void>((onSubmitted) =>
+      this.closedSlices.push({ commands: this.commands, onSubmitted }),
+    );
+    this.commands = [];
+    this.work = 0;
+    this.submitClosedSlices();
+    return submitted;
   }
 
   discard(): void {
     this.commands = [];
-    this.work = 0;
+    this.closedSlices = [];
+  }
+
+  private submitClosedSlices(): void {
+    while (
+      this.closedSlices.length > 0 &&
+      this.submittedCount - this.finishedCount < MAX_UNFINISHED_SLICE_COUNT
+    ) {
+      const { commands, onSubmitted } = this.closedSlices.shift()!;
+      if (commands.length > 0) this.submitSlice(commands);
+      onSubmitted();
+    }
+  }
+
+  private submitSlice(commands: Command[]): void {
+    const { device } = this.context;
+    const { checked } = this.context.captureErrors('validation', () =>
+      device.queue.submit([encodeCommands(device, commands)]),
+    );
+    this.validation = this.validation.then(() => checked);
+    if (++this.submittedCount % SLICES_PER_FENCE !== 0) return;
+    device.queue
+      .onSubmittedWorkDone()
+      .then(() => {
+        this.finishedCount += SLICES_PER_FENCE;
+        this.submitClosedSlices();
+      })
+      .catch((error: unknown) => this.context.reportLoss(error));
   }
 }
 
-function encodeCommands(device: GPUDevice, commands: (Dispatch | BufferCopy)[]): GPUCommandBuffer {
+function encodeCommands(device: GPUDevice, commands: Command[]): GPUCommandBuffer {
   const encoder = device.createCommandEncoder({ label: 'compute slice' });
   let pass: GPUComputePassEncoder | undefined;
   for (const command of commands) {

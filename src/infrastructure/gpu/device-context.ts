@@ -13,7 +13,7 @@ export async function openDeviceContext(gpu: GPU): Promise<DeviceContext> {
     const adapter = await gpu.requestAdapter({ powerPreference: 'high-performance' });
     if (!adapter) throw new Error('There is no WebGPU adapter');
     const { maxBufferSize, maxStorageBufferBindingSize, maxStorageBuffersPerShaderStage } = adapter.limits;
-    // A software adapter emulates f16, and then compiles a network about ten times more slowly.
+    // A software adapter emulates f16, which makes it slower than f32.
     const hasFastFloat16 = adapter.features.has('shader-f16') && !adapter.info.isFallbackAdapter;
     const device = await adapter.requestDevice({
       label: 'compute',

@@ -93,6 +93,22 @@ test('runs a chain of kernels in two intermediate buffers', async () => {
   expect(createBuffer.mock.calls.filter(([{ label }]) => label === 'intermediate')).toHaveLength(2);
 });
 
+test('holds slices back while the GPU is behind, and keeps their order', async () => {
+  const { device, session } = await createDeviceSession(await requestTestAdapter());
+  const program = await session.compile<'output0'>(
+    buildTestGraph((builder) => builder.addNode('Add', [builder.addFloatInput(1), builder.addFloatInput(1)])),
+  );
+  const createCommandEncoder = vi.spyOn(device, 'createCommandEncoder');
+  let sum = session.upload(Float32Array.of(0), 'float32', [1]);
+  for (let term = 1; term <= 100; term++) {
+    const inputs = { input0: sum, input1: session.upload(Float32Array.of(term), 'float32', [1]) };
+    sum = program.run(inputs).output0;
+    Object.values(inputs).forEach((tensor) => tensor.release());
+  }
+  expect(createCommandEncoder.mock.calls.length).toBeLessThan(32);
+  expect(await downloadFloats(session, sum)).toEqual(Float32Array.of(5050));
+});
+
 test('runs a kernel of more workgroups than one dispatch allows', async () => {
   const { session } = await createDeviceSession(await requestTestAdapter());
   const shape = [1, 1, 1_100_000, 4];

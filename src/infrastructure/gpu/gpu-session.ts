@@ -42,7 +42,7 @@ export class GpuSession implements ComputeSession {
   upload(data: ArrayBufferView, type: TensorType, shape: Shape): Tensor {
     validateUpload(data, { type, shape });
     const tensor = this.createTensor({ type, shape });
-    if (!this.operations.isAborted) this.resources.queue.writeBuffer(getBuffer(tensor), data);
+    if (!this.operations.isAborted) this.resources.memory.enqueueWrite(getBuffer(tensor), data);
     return tensor;
   }
 
@@ -122,7 +122,9 @@ export class GpuSession implements ComputeSession {
     for (const region of regions) queue.addCopy({ ...region, target: readback });
 
     try {
-      await Promise.all([queue.submit(), readback.mapAsync(MAP_MODE_READ, 0, totalLength)]);
+      await queue.flush();
+      this.operations.throwIfAborted();
+      await Promise.all([queue.validation, readback.mapAsync(MAP_MODE_READ, 0, totalLength)]);
     } catch (error) {
       // Disposal also rejects the mapping, by destroying the buffer.
       if (!this.operations.isAborted) context.reportLoss(error);

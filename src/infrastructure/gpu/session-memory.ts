@@ -1,5 +1,6 @@
 import { BufferPool } from '../compute/buffer-pool';
-import { BUFFER_USAGES } from './buffer-usage';
+import { viewBytes } from '../compute/tensor-layout';
+import { alignUp, BUFFER_USAGES, WORD_BYTES } from './buffer-usage';
 import type { CommandQueue } from './command-queue';
 import type { DeviceContext } from './device-context';
 
@@ -8,10 +9,10 @@ type Usage = keyof typeof BUFFER_USAGES;
 /** Owns every GPU buffer of one session. */
 export class SessionMemory {
   readonly tensors = this.createPool('tensor', 'storage');
-  /** Values inside a graph. Runs execute one after another, so all programs share these buffers. */
-  readonly intermediates = this.createPool('intermediate', 'storage');
   readonly uniforms = this.createPool('uniform', 'uniform');
   readonly readbacks = this.createPool('readback', 'readback');
+  private readonly uploads = this.createPool('upload', 'storage');
+  private readonly slotBuffers: GPUBuffer[] = [];
   private readonly bufferIds = new Map<GPUBuffer, number>();
   private readonly constants = new Map<ArrayBufferView, GPUBuffer>();
 
@@ -20,15 +21,40 @@ export class SessionMemory {
     private readonly queue: CommandQueue,
   ) {}
 
+  /** Goes through a staging buffer: a direct write would overtake commands that use a recycled `target`. */
+  enqueueWrite(target: GPUBuffer, data: ArrayBufferView): void {
+    const byteLength = alignUp(data.byteLength, WORD_BYTES);
+    if (byteLength === 0) return;
+    const source = this.uploads.acquire(byteLength);
+    writeBytes(this.context.device.queue, source, data);
+    this.queue.addCopy({ source, sourceOffset: 0, target, targetOffset: 0, byteLength });
+    void this.queue.flush().then(() => this.uploads.release(source));
+  }
+
   /** Uploads `data` once for the session. */
   getConstantBuffer(label: string, usage: Usage, data: ArrayBufferView): GPUBuffer {
     let buffer = this.constants.get(data);
     if (!buffer) {
       buffer = this.createBuffer(label, usage, data.byteLength);
-      this.queue.writeBuffer(buffer, data);
+      writeBytes(this.context.device.queue, buffer, data);
       this.constants.set(data, buffer);
     }
     return buffer;
+  }
+
+  /** Grows the buffers for intermediate values. Runs execute one after another, so all programs share them. */
+  reserveSlots(byteLengths: number[]): void {
+    byteLengths.forEach((byteLength, index) => {
+      const current = this.slotBuffers[index];
+      if (current && current.size >= byteLength) return;
+      // A buffer may be destroyed once the commands that use it are submitted.
+      if (current) void this.queue.flush().then(() => current.destroy());
+      this.slotBuffers[index] = this.createBuffer('intermediate', 'storage', byteLength);
+    });
+  }
+
+  getSlotBuffer(index: number): GPUBuffer {
+    return this.slotBuffers[index]!;
   }
 
   getBufferId(buffer: GPUBuffer): number | undefined {
@@ -53,6 +79,18 @@ export class SessionMemory {
     );
     this.bufferIds.set(buffer, this.bufferIds.size);
     return buffer;
+  }
+}
+
+/** Writes `data`, of any length, to the start of `buffer`. */
+function writeBytes(queue: GPUQueue, buffer: GPUBuffer, data: ArrayBufferView): void {
+  const bytes = viewBytes(data);
+  const alignedLength = bytes.length - (bytes.length % WORD_BYTES);
+  if (alignedLength > 0) queue.writeBuffer(buffer, 0, bytes.buffer, bytes.byteOffset, alignedLength);
+  if (alignedLength < bytes.length) {
+    const lastWord = new Uint8Array(WORD_BYTES);
+    lastWord.set(bytes.subarray(alignedLength));
+    queue.writeBuffer(buffer, alignedLength, lastWord);
   }
 }
 

@@ -4,6 +4,7 @@ import { inferTypes } from '../../onnx/infer-types';
 import { removeDeadCode } from '../../onnx/remove-dead-code';
 import type { TypedGraph, TypedValue } from '../../onnx/typed-graph';
 import type { BufferDescription } from '../wgsl/shader-builder';
+import { assignSlots, type Slot } from './assign-slots';
 import { isInlineConstant } from './constants';
 import type { GraphLayout } from './evaluator';
 import { generateKernel, type Kernel } from './generate-kernel';
@@ -24,6 +25,7 @@ export interface CompiledGraph {
   outputs: ExternalBuffer[];
   /** In execution order. */
   kernels: Kernel[];
+  slots: Slot[];
 }
 
 /** A buffer that each run supplies as a tensor. */
@@ -36,6 +38,7 @@ export async function compileGraph(source: Graph, target: CompilerTarget): Promi
   const plans = planKernels(graph, target.maxStorageBufferCount);
   const layout = chooseLayout(lowered, graph, plans, target);
   const getBuffer = (value: TypedValue) => layout.storages.get(value)!.buffer;
+  const kernels = await generateKernels(plans, layout);
   return {
     inputs: source.inputs.map((input) => ({ ...input, buffer: getBuffer(input) })),
     outputs: lowered.outputs.map((output, index) => ({
@@ -43,7 +46,8 @@ export async function compileGraph(source: Graph, target: CompilerTarget): Promi
       name: source.outputs[index]!,
       buffer: getBuffer(output),
     })),
-    kernels: await generateKernels(plans, layout),
+    kernels,
+    slots: assignSlots(kernels, [...lowered.inputs, ...lowered.outputs].map(getBuffer)),
   };
 }
 
