@@ -2,7 +2,6 @@ import { execFile } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
-import type { CodecFramework } from '../../modules/burnish-codecs/types';
 import { resolveProjectPath } from '../../scripts/support/paths';
 import {
   createPhoneEngineAdapters,
@@ -21,12 +20,13 @@ export async function createNodePhoneAdapters(
   rootDirectory: string,
   overrides: Partial<PhoneEngineDependencies> = {},
 ): Promise<PhoneEngineAdapters> {
-  const framework: CodecFramework = process.env.BURNISH_PHONE === 'ios' ? 'VideoToolbox' : 'MediaCodec';
+  const isIos = process.env.BURNISH_PHONE === 'ios';
   return createPhoneEngineAdapters({
-    nativeModule: createFfmpegCodecModule(framework),
+    nativeModule: createFfmpegCodecModule(isIos ? 'VideoToolbox' : 'MediaCodec'),
     fileSystem: createNodeFileSystem(rootDirectory),
     gpu: await createNodeGpu(),
     readModel: (name) => readFile(resolveProjectPath('assets/models', `${name}.onnx`)),
+    imageFormat: isIos ? 'tiff' : 'bmp',
     convertToJpeg,
     ...overrides,
   });

@@ -2,9 +2,11 @@ import assert from 'node:assert/strict';
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { build } from 'esbuild';
+import { buildEngine } from '../support/build-engine';
 import { runExpo } from '../support/expo-cli';
 import { resolveProjectPath } from '../support/paths';
 
+const PHONE_PLATFORMS = ['ios', 'android'];
 const DEVELOPMENT_SOURCE = /^\/?(dev|test|scripts)\//;
 const BROWSER_ONLY_SOURCE = /onnxruntime|src\/infrastructure\/(browser|cpu)\//;
 const WEB_ENGINE_ENTRY_POINTS = ['engine-worker.ts', 'src/infrastructure/cpu/cpu-worker.ts'];
@@ -13,15 +15,22 @@ const WEB_ENGINE_ENTRY_POINTS = ['engine-worker.ts', 'src/infrastructure/cpu/cpu
 export async function checkBundles(directory: string): Promise<void> {
   // The Hermes compiler ships for x86-64 only on Linux.
   const bytecodeFlags = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
-  runExpo('export', 'release', ['--source-maps', '--output-dir', directory, ...bytecodeFlags]);
+  const platformFlags = [...PHONE_PLATFORMS, 'web'].flatMap((platform) => ['--platform', platform]);
+  runExpo('export', 'release', [
+    ...platformFlags,
+    '--source-maps',
+    '--output-dir',
+    directory,
+    ...bytecodeFlags,
+  ]);
 
-  for (const platform of ['ios', 'android']) {
+  for (const platform of PHONE_PLATFORMS) {
     const sources = await listMetroSources(directory, platform);
     checkSources(platform, sources, 'phone-platform.ts', [DEVELOPMENT_SOURCE, BROWSER_ONLY_SOURCE]);
     await checkBundledModels(directory, platform);
   }
   checkSources('web', await listMetroSources(directory, 'web'), 'browser-platform.ts', [DEVELOPMENT_SOURCE]);
-  checkSources('web engine', await listWebEngineSources(), 'video-engine.ts', [DEVELOPMENT_SOURCE]);
+  checkSources('web engine', await listWebEngineSources(directory), 'video-engine.ts', [DEVELOPMENT_SOURCE]);
 }
 
 /** `expectedSource` shows that `sources` is the real list, so that finding nothing forbidden means something. */
@@ -58,25 +67,27 @@ async function listMetroSources(directory: string, platform: string): Promise<st
   return maps.flatMap((map) => JSON.parse(map).sources);
 }
 
-async function listWebEngineSources(): Promise<string[]> {
+/** The web engine is bundled by esbuild, apart from the app. */
+async function listWebEngineSources(directory: string): Promise<string[]> {
   const { metafile } = await build({
     absWorkingDir: resolveProjectPath(),
     entryPoints: WEB_ENGINE_ENTRY_POINTS,
     entryNames: '[name]',
-    outdir: 'dist/engine',
+    outdir: directory,
     bundle: true,
     format: 'esm',
     metafile: true,
     write: false,
   });
-  const shippedScripts = (await readdir(resolveProjectPath('dist/engine'))).filter((name) =>
+  await buildEngine(directory);
+  const shippedScripts = (await readdir(path.join(directory, 'engine'))).filter((name) =>
     name.endsWith('.js'),
   );
   const checkedScripts = Object.keys(metafile.outputs).map((output) => path.basename(output));
   assert.deepEqual(
     shippedScripts.sort(),
     checkedScripts.sort(),
-    'dist/engine holds a script that is not checked',
+    'WEB_ENGINE_ENTRY_POINTS differs from the scripts that buildEngine writes',
   );
   return Object.keys(metafile.inputs);
 }

@@ -9,7 +9,7 @@ import { createModelLoader } from '../onnx/model-loader';
 import { createPhoneCodecs } from './codecs/phone-codecs';
 import type { FileSystem } from './files/file-system';
 import { createPhoneFileStore } from './files/phone-file-store';
-import { createPhoneImageStore, type JpegConverter } from './files/phone-image-store';
+import { createPhoneImageStore, type ImageFormat, type JpegConverter } from './files/phone-image-store';
 
 /** Everything native that the engine reaches. It is handed in, so that Node can run these adapters too. */
 export interface PhoneEngineDependencies {
@@ -19,6 +19,7 @@ export interface PhoneEngineDependencies {
   gpu: GPU | undefined;
   /** Returns the contents of `assets/models/<name>.onnx`. */
   readModel(name: string): Promise<Uint8Array>;
+  imageFormat: ImageFormat;
   convertToJpeg: JpegConverter;
 }
 
@@ -31,14 +32,14 @@ const UNAVAILABLE_BACKEND: ComputeBackend = {
 };
 
 export function createPhoneEngineAdapters(dependencies: PhoneEngineDependencies): PhoneEngineAdapters {
-  const { nativeModule, fileSystem, gpu, readModel, convertToJpeg } = dependencies;
+  const { nativeModule, fileSystem, gpu, readModel, imageFormat, convertToJpeg } = dependencies;
   const files = createPhoneFileStore(fileSystem);
   return {
     files,
     media: createMedia(files, createPhoneCodecs(nativeModule)),
     compute: gpu ? createGpuBackend(gpu) : UNAVAILABLE_BACKEND,
     loadModel: createModelLoader(readModel),
-    images: createPhoneImageStore(fileSystem, convertToJpeg),
+    images: createPhoneImageStore(fileSystem, imageFormat, convertToJpeg),
     getThermalState: () => (nativeModule.isThermallyThrottled() ? 'serious' : 'nominal'),
   };
 }

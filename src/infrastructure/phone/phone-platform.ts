@@ -1,4 +1,5 @@
-// Defines navigator.gpu and WebGPU's globals.
+import { Platform as ReactNativePlatform } from 'react-native';
+// Defines navigator.gpu.
 import 'react-native-webgpu';
 import { nativeCodecModule } from '../../../modules/burnish-codecs';
 import type { EngineAdapters } from '../../domain/ports/engine-adapters';
@@ -26,6 +27,7 @@ export function createPhonePlatform(createEngine: (adapters: EngineAdapters) => 
     fileSystem,
     gpu: navigator.gpu,
     readModel: readBundledModel,
+    imageFormat: ReactNativePlatform.OS === 'ios' ? 'tiff' : 'bmp',
     convertToJpeg,
   });
   return {

@@ -2,14 +2,13 @@
 import './globals';
 import { FULL_RECT } from '../../../src/domain/geometry';
 import type { JobSettings } from '../../../src/domain/job';
-import { createGpuBackend } from '../../../src/infrastructure/gpu/gpu-backend';
 import { createMedia } from '../../../src/infrastructure/media/media';
 import { createModelLoader } from '../../../src/infrastructure/onnx/model-loader';
 import { createPhoneCodecs } from '../../../src/infrastructure/phone/codecs/phone-codecs';
 import { createVideoEngine } from '../../../src/services/engine/video-engine';
 import { createMemoryFileStore } from '../../support/memory-file-store';
-import { createCannedCodecModule } from './canned-codec-module';
-import { createNullGpu } from './null-gpu';
+import { createCannedCodecModule } from '../support/canned-codec-module';
+import { createNullGpuBackend } from '../support/null-gpu';
 
 /** The command line cannot read files, so the test defines this. File contents are Latin-1 strings. */
 declare const INPUT: { files: Record<string, string>; sourceNames: string[]; settings: JobSettings };
@@ -22,11 +21,9 @@ async function runEngine(): Promise<Record<string, number[]>> {
   const files = createMemoryFileStore(
     Object.fromEntries(INPUT.sourceNames.map((name) => [name, readFile(name)])),
   );
-  const backend = createGpuBackend(createNullGpu());
   const engine = createVideoEngine({
     media: createMedia(files, createPhoneCodecs(createCannedCodecModule(readFile('key-frame.hevc')))),
-    // The null GPU would fail the self-check, which the engine skips for a CPU session.
-    compute: { createSession: async () => Object.assign(await backend.createSession(), { kind: 'cpu' }) },
+    compute: createNullGpuBackend(),
     loadModel: createModelLoader(async (name) => readFile(`${name}.onnx`)),
     images: { createImage: async () => 'image', releaseImage: async () => {}, saveJpeg: async () => {} },
     getThermalState: () => 'nominal',

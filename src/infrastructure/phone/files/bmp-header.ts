@@ -7,10 +7,7 @@ const BI_BITFIELDS = 3;
 const LCS_SRGB = 0x73524742;
 const RGBA_MASKS = [0x000000ff, 0x0000ff00, 0x00ff0000, 0xff000000];
 
-/**
- * The bytes that make a BMP file of the RGBA pixels after them. Unlike PNG, BMP has no checksum or row
- * filter, so JavaScript never touches a pixel.
- */
+/** The bytes that make a BMP file of the RGBA pixels after them. */
 export function buildBmpHeader(size: Size): Uint8Array {
   const header = new Uint8Array(FILE_HEADER_SIZE + INFO_HEADER_SIZE);
   const pixelByteCount = countPixels(size) * 4;

@@ -2,12 +2,25 @@ import type { ImageStore, RgbaImage } from '../../../domain/ports/files';
 import { buildBmpHeader } from './bmp-header';
 import { openFileWriter } from './file-access';
 import { getStoredFile, prepareDestination, removeEntry, toWriteError, type FileSystem } from './file-system';
+import { buildTiffHeader } from './tiff-header';
 
 /** Writes a JPEG copy of the image file at `uri` to the cache, and returns the copy's URI. */
 export type JpegConverter = (uri: string) => Promise<string>;
 
-/** Keeps images as BMP files in the cache. Deletes those that an earlier run of the app left. */
-export function createPhoneImageStore(fileSystem: FileSystem, convertToJpeg: JpegConverter): ImageStore {
+/**
+ * Unlike PNG, these formats have no checksum or row filter, so JavaScript never touches a pixel. RGBA is TIFF's
+ * own sample order, which iOS reads. Android reads no TIFF, but honours a BMP's channel masks.
+ */
+export type ImageFormat = 'tiff' | 'bmp';
+
+const HEADER_BUILDERS = { tiff: buildTiffHeader, bmp: buildBmpHeader };
+
+/** Keeps images as files in the cache. Deletes those that an earlier run of the app left. */
+export function createPhoneImageStore(
+  fileSystem: FileSystem,
+  format: ImageFormat,
+  convertToJpeg: JpegConverter,
+): ImageStore {
   const { Directory, File, cacheUri } = fileSystem;
   const directory = new Directory(cacheUri, 'images');
   removeEntry(directory);
@@ -16,8 +29,8 @@ export function createPhoneImageStore(fileSystem: FileSystem, convertToJpeg: Jpe
   let imageCount = 0;
 
   async function createImage(image: RgbaImage): Promise<string> {
-    const file = new File(directory.uri, `${namePrefix}-${imageCount++}.bmp`);
-    const header = buildBmpHeader(image);
+    const file = new File(directory.uri, `${namePrefix}-${imageCount++}.${format}`);
+    const header = HEADER_BUILDERS[format](image);
     const writer = openFileWriter(fileSystem, file);
     try {
       await writer.write(header, 0);
