@@ -15,8 +15,8 @@ export interface PipelineOptions extends UpscalerOptions, Pick<JobSettings, 'den
   onlyTimestampUs?: number;
 }
 
-/** Output pixels in flight at once: two 8K frames. */
-const IN_FLIGHT_PIXEL_BUDGET = 2 * 7680 * 4320;
+/** Output pixels in flight at once: one 8K frame, which keeps a job of that size within the memory of a phone. */
+const IN_FLIGHT_PIXEL_BUDGET = 7680 * 4320;
 
 /**
  * The one path from decoded frames to encoder input: upload, denoise, interpolate, upscale.
@@ -64,7 +64,7 @@ async function* upscaleFrames(
 ): AsyncGenerator<RawFrame> {
   const upscaler = await createUpscaler(context, { outputSize, pixelFormat });
   const affordableFrameCount = Math.floor(IN_FLIGHT_PIXEL_BUDGET / countPixels(outputSize));
-  const maxInFlight = clamp(affordableFrameCount, 2, 2 * context.session.concurrency + 1);
+  const maxInFlight = clamp(affordableFrameCount, 1, 2 * context.session.concurrency + 1);
   const inFlight: Promise<RawFrame>[] = [];
   let freeBuffer: FrameBuffer | undefined;
 
