@@ -66,9 +66,10 @@ function compareAudio(source: FileReport, output: FileReport, endTime: number): 
     ({ time, offset }) => time >= 0 && time < endTime - 0.1 && (offset < startOffset || offset >= endOffset),
   );
   const audioShift = output.audio.packets[0]!.time - firstPacket.time;
+  const videoShift = getVideoShift(source, output) + output.editCorrection - source.editCorrection;
   return [
     ...compareValue('lost audio packets', 0, lostPackets.length),
-    ...compareNumber('audio delay', 0, audioShift - getVideoShift(source, output), SYNC_TOLERANCE),
+    ...compareNumber('audio delay', 0, audioShift - videoShift, SYNC_TOLERANCE),
   ];
 }
 

@@ -33,6 +33,8 @@ export interface FileReport {
   startTime: number;
   /** Of the frames that are shown and can be decoded, in ascending order. */
   frameTimes: number[];
+  /** Added to `frameTimes`, gives the times that the edit list specifies. ffmpeg moves an edit to a frame's start. */
+  editCorrection: number;
   /** The default track. */
   audio?: AudioReport;
   tags: {
@@ -42,6 +44,13 @@ export interface FileReport {
     DateTimeOriginal?: string;
     GPSPosition?: string;
   };
+}
+
+interface PacketReport {
+  pts_time: string;
+  /** K for a key frame, D for a packet that the edit list discards. */
+  flags: string;
+  pos: string;
 }
 
 const MAX_COMPARED_FRAME_COUNT = 30;
@@ -65,7 +74,7 @@ export function inspectFile(path: string): FileReport | null {
     video,
     sideData: Object.assign({}, ...(video.side_data_list ?? []), ...(frames?.[0]?.side_data_list ?? [])),
     startTime: Math.max(0, Number(format.start_time)),
-    frameTimes: listFrameTimes(path),
+    ...inspectFrameTimes(path),
     audio: audioStream && inspectAudio(path, audioStream),
     tags: JSON.parse(runTool('exiftool', ['-json', '-n', path]).stdout.toString())[0],
   };
@@ -76,8 +85,10 @@ export function measurePsnr(source: FileReport, output: FileReport): number {
   const { width, height } = output.video;
   const inputs = [source, output].flatMap(({ path }) => ['-noautorotate', '-i', path]);
   const chains = [source, output].map(({ frameTimes }, index) => {
+    // An export drops the last row or column of an odd size.
+    const crop = 'crop=trunc(iw/2)*2:trunc(ih/2)*2:0:0';
     const trim = `trim=start=${frameTimes[0]! - 0.001}`;
-    return `[${index}:v:0]${trim},scale=${width}:${height}:in_range=pc:out_range=pc,settb=1,setpts=N[v${index}]`;
+    return `[${index}:v:0]${trim},${crop},scale=${width}:${height}:in_range=pc:out_range=pc,settb=1,setpts=N[v${index}]`;
   });
   const graph = `${chains.join(';')};[v0][v1]psnr=shortest=1`;
   const outputOptions = `-an -fps_mode passthrough -frames:v ${MAX_COMPARED_FRAME_COUNT} -f null -`.split(
@@ -87,17 +98,26 @@ export function measurePsnr(source: FileReport, output: FileReport): number {
   return Number(/PSNR .* min:(\S+)/.exec(log)?.[1]?.replace('inf', 'Infinity'));
 }
 
-function listFrameTimes(path: string): number[] {
-  const { packets = [] } = runFfprobe<{ packets?: { pts_time: string; flags: string }[] }>(
-    path,
-    '-select_streams v:0 -show_entries packet=pts_time,flags',
+function inspectFrameTimes(path: string): Pick<FileReport, 'frameTimes' | 'editCorrection'> {
+  const packets = listVideoPackets(path);
+  const keyPacket = packets.find(({ flags }) => flags.includes('K'));
+  const exactKeyPacket = listVideoPackets(path, '-advanced_editlist 0').find(
+    ({ pos }) => pos === keyPacket?.pos,
   );
-  const firstKeyFrameTime = Number(packets.find(({ flags }) => flags.includes('K'))?.pts_time);
-  return packets
-    .filter(({ flags }) => !flags.includes('D'))
-    .map(({ pts_time }) => Number(pts_time))
-    .filter((time) => time >= firstKeyFrameTime)
-    .sort((first, second) => first - second);
+  const keyFrameTime = Number(keyPacket?.pts_time);
+  return {
+    frameTimes: packets
+      .filter(({ flags }) => !flags.includes('D'))
+      .map(({ pts_time }) => Number(pts_time))
+      .filter((time) => time >= keyFrameTime)
+      .sort((first, second) => first - second),
+    editCorrection: exactKeyPacket ? Number(exactKeyPacket.pts_time) - keyFrameTime : 0,
+  };
+}
+
+function listVideoPackets(path: string, demuxerOptions = ''): PacketReport[] {
+  const options = `-select_streams v:0 -show_entries packet=pts_time,flags,pos ${demuxerOptions}`;
+  return runFfprobe<{ packets?: PacketReport[] }>(path, options.trim()).packets ?? [];
 }
 
 function inspectAudio(path: string, { index, codec_name }: StreamReport): AudioReport {

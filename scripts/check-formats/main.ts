@@ -87,7 +87,7 @@ function checkFile(sourcePath: string, outputPath: string, platform: string): Ve
   const summary = `${output.video.codec_name} in ${output.tags.FileType}, ${output.frameTimes.length} frames, ${psnr.toFixed(1)} dB`;
   return {
     passed: differences.length === 0 && psnr >= MIN_PSNR_DB,
-    text: [summary, ...(stderr.match(/^Warning: \w+$/gm) ?? []), ...differences].join('; '),
+    text: [summary, ...(stderr.match(/.+/g) ?? []), ...differences].join('; '),
   };
 }
 

@@ -6,6 +6,8 @@ import {
   findBytes,
   readUint,
 } from '../../src/infrastructure/bitstream/bytes';
+import { parseDecoderRecord } from '../../src/infrastructure/bitstream/decoder-record';
+import { parseSps } from '../../src/infrastructure/bitstream/sps';
 import {
   encodeBox,
   parseBoxes,
@@ -51,6 +53,19 @@ export function setEditList(file: Uint8Array, ranges: [number, number][], rate =
     );
     return updateBoxes(track, ['edts', 'elst'], () => table);
   });
+}
+
+/** Ends the SPS of an x264 file before its VUI, so that it states no reorder limit, like many cameras' files. */
+export function removeAvcVui(file: Uint8Array): Uint8Array {
+  const copy = file.slice();
+  const sps = parseDecoderRecord('avc', searchBox(copy, 'avcC')!).nalUnits[0]!;
+  // The VUI flag, the aspect ratio and the overscan flag precede the colour field.
+  const flagBit = parseSps('avc', sps).colorField.startBit - 11;
+  sps[flagBit >> 3]! &= 0xff00 >> (flagBit & 7);
+  sps.fill(0, (flagBit >> 3) + 1);
+  const stopBit = flagBit + 1;
+  sps[stopBit >> 3]! |= 0x80 >> (stopBit & 7);
+  return copy;
 }
 
 /** The payload of the first box of `type`, at any depth. */

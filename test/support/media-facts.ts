@@ -14,6 +14,8 @@ import { createMemoryFileStore } from './memory-file-store';
 export interface TrackFacts {
   /** The container's own name for the codec, such as "mp4a" or "A_VORBIS". */
   codecId: string;
+  /** RFC 6381. */
+  codecString: string | null;
   languageCode: string;
   /** In decode order, timed in seconds. Audio pre-roll has negative timestamps. */
   packets: EncodedPacket[];
@@ -50,6 +52,7 @@ async function readTrackFacts(track: InputTrack): Promise<TrackFacts> {
   for await (const packet of new EncodedPacketSink(track).packets()) packets.push(packet);
   return {
     codecId: String(await track.getInternalCodecId()),
+    codecString: await track.getCodecParameterString(),
     languageCode: await track.getLanguageCode(),
     packets,
     endMs: Math.round((await track.computeDuration()) * 1000),

@@ -16,10 +16,11 @@ export interface CaptureMetadata {
   location?: GeoLocation;
 }
 
+export const ANDROID_LOCATION_KEY = '©xyz';
 export const APPLE_LOCATION_KEY = 'com.apple.quicktime.location.ISO6709';
 export const APPLE_DATE_KEY = 'com.apple.quicktime.creationdate';
 
-const LOCATION_KEYS = [APPLE_LOCATION_KEY, '©xyz', 'location'];
+const LOCATION_KEYS = [APPLE_LOCATION_KEY, ANDROID_LOCATION_KEY, 'location'];
 const DATE_KEYS = [APPLE_DATE_KEY, '©day', 'date'];
 const ISO_6709_PATTERN = /^([+-]\d+(?:\.\d+)?)([+-]\d+(?:\.\d+)?)([+-]\d+(?:\.\d+)?)?/;
 const ZONED_DATE_PATTERN = /^(\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d)(?:\.\d+)?(?:Z|([+-]\d\d):?(\d\d))/;

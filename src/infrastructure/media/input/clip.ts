@@ -67,7 +67,8 @@ async function readClip(
   const segments = [...videoSegments, ...audioTracks.flatMap((audioTrack) => audioTrack.segments)];
   const originUs = Math.min(...segments.map(({ startUs }) => startUs));
   const durationUs = Math.max(...segments.map(({ endUs }) => endUs)) - originUs;
-  const metadata = readCaptureMetadata(await demuxer.getMetadataTags());
+  const tags = await demuxer.getMetadataTags();
+  const metadata = readCaptureMetadata({ ...tags, raw: { ...tags.raw, ...header.tags } });
   return {
     info: {
       ...video.format.info,

@@ -1,7 +1,13 @@
 import type { ColorSpace } from '../../../domain/color';
 import type { HdrMetadata } from '../../../domain/ports/codecs';
 import { concatBytes, encodeLatin1, encodeUint, readUint } from '../../bitstream/bytes';
-import { APPLE_DATE_KEY, APPLE_LOCATION_KEY, formatIso6709, type CaptureMetadata } from '../capture-metadata';
+import {
+  ANDROID_LOCATION_KEY,
+  APPLE_DATE_KEY,
+  APPLE_LOCATION_KEY,
+  formatIso6709,
+  type CaptureMetadata,
+} from '../capture-metadata';
 import {
   BOX_HEADER_SIZE,
   encodeBox,
@@ -83,7 +89,9 @@ function encodeColorBoxes({
 function encodeUserDataBoxes({ location }: CaptureMetadata): Uint8Array[] {
   if (!location) return [];
   const text = encodeLatin1(formatIso6709({ ...location, altitude: undefined }));
-  return [encodeBox('udta', encodeBox('©xyz', encodeUint(text.length, 2), LOCATION_LANGUAGE, text))];
+  return [
+    encodeBox('udta', encodeBox(ANDROID_LOCATION_KEY, encodeUint(text.length, 2), LOCATION_LANGUAGE, text)),
+  ];
 }
 
 /** `moov/meta` with QuickTime metadata keys, where an iPhone's camera writes the location and the local date. */

@@ -1,6 +1,7 @@
 import { AppError } from '../../../domain/errors';
 import type { FileReader } from '../../../domain/ports/files';
 import { decodeLatin1, readInt, readUint } from '../../bitstream/bytes';
+import { ANDROID_LOCATION_KEY } from '../capture-metadata';
 import { toMicroseconds } from '../time';
 import type { ContainerHeader, Edit } from '../track-header';
 import {
@@ -23,7 +24,7 @@ const ENCRYPTED_ENTRY_TYPES = ['encv', 'enca', 'drmi', 'drms'];
 /** Reads an MP4, MOV or 3GP file's header. Rejects with `truncated` or `drmProtected` where they apply. */
 export async function readMp4Header(reader: FileReader): Promise<ContainerHeader> {
   const movie = await readMovieBox(reader);
-  const header: ContainerHeader = { videoTracks: [], audioTracks: [] };
+  const header: ContainerHeader = { videoTracks: [], audioTracks: [], tags: readLocationTag(movie) };
   for (const { payload: track } of parseBoxes(movie).filter(({ type }) => type === 'trak')) {
     const handler = findBox(track, 'mdia', 'hdlr');
     const handlerType = handler && decodeLatin1(handler.subarray(8, 12));
@@ -63,6 +64,13 @@ async function readMovieBox(reader: FileReader): Promise<Uint8Array> {
   }
   if (!movie) throw new AppError('truncated', 'The file ends before its moov box');
   return movie;
+}
+
+/** An iTunes item list can hold a second location under this key. Android and exiftool use this one. */
+function readLocationTag(movie: Uint8Array): ContainerHeader['tags'] {
+  const lengthAndLanguageSize = 4;
+  const text = findBox(movie, 'udta', ANDROID_LOCATION_KEY)?.subarray(lengthAndLanguageSize);
+  return text && { [ANDROID_LOCATION_KEY]: decodeLatin1(text) };
 }
 
 function readLastChunkOffset(sampleTable: Uint8Array): number {

@@ -1,5 +1,6 @@
 import { EncodedAudioPacketSource, type Output } from 'mediabunny';
 import type { TimeRange } from '../../../domain/video';
+import { toBytes } from '../../bitstream/bytes';
 import type { AudioTrack } from '../input/audio-tracks';
 import { readAudioPackets } from './audio-packets';
 
@@ -10,6 +11,8 @@ export interface AudioCopier {
    */
   copyPast(time: number): Promise<void>;
 }
+
+const OPUS_PRE_SKIP_OFFSET = 10;
 
 /** Adds a track to `output` that receives the part of `track` within `range`. */
 export async function addAudioTrack(
@@ -24,6 +27,8 @@ export async function addAudioTrack(
     disposition: { default: isFirstAudioTrack },
   });
   const packets = readAudioPackets(track, range);
+  const isTrimmedOpus = track.codec === 'opus' && range.startUs > 0;
+  const decoderConfig = isTrimmedOpus ? clearOpusPreSkip(track.decoderConfig) : track.decoderConfig;
   let copiedTime = -Infinity;
   let isClosed = false;
   return {
@@ -31,7 +36,7 @@ export async function addAudioTrack(
       while (!isClosed && copiedTime <= time) {
         const { value: packet } = await packets.next();
         if (packet) {
-          await destination.add(packet, { decoderConfig: track.decoderConfig });
+          await destination.add(packet, { decoderConfig });
           copiedTime = packet.timestamp;
         } else {
           isClosed = true;
@@ -40,4 +45,10 @@ export async function addAudioTrack(
       }
     },
   };
+}
+
+/** A trim has already removed the encoder's priming, which Chromium would otherwise skip on top of the edit. */
+function clearOpusPreSkip(config: AudioDecoderConfig): AudioDecoderConfig {
+  const header = config.description && toBytes(config.description).slice();
+  return { ...config, description: header?.fill(0, OPUS_PRE_SKIP_OFFSET, OPUS_PRE_SKIP_OFFSET + 2) };
 }

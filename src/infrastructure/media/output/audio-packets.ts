@@ -60,11 +60,17 @@ async function getPreRollUs({ source, codec }: AudioTrack, range: TimeRange): Pr
 }
 
 async function* readPackets(
-  { source }: AudioTrack,
+  { source, codec }: AudioTrack,
   { startUs, endUs }: TimeRange,
 ): AsyncGenerator<EncodedPacket> {
   const sink = new EncodedPacketSink(source);
   let packet = (await sink.getKeyPacket(toLookupSeconds(startUs))) ?? (await sink.getFirstKeyPacket());
+  // A Vorbis decoder outputs nothing for its first packet, so that packet must take no time.
+  if (packet && codec === 'vorbis') {
+    const firstPacket = packet;
+    packet = await sink.getNextPacket(firstPacket);
+    if (packet) yield firstPacket.clone({ timestamp: packet.timestamp, duration: 0 });
+  }
   for (; packet && toMicroseconds(packet.timestamp) < endUs; packet = await sink.getNextPacket(packet))
     yield packet;
 }
