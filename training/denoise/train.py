@@ -12,12 +12,16 @@ from training.denoise.network import ARCHITECTURES, DenoiseNetwork
 BATCH_SIZE = 10
 PATCH_SIZE = 32
 ERROR_FLOOR = 6e-5
+# On large frames, the app saves memory by passing the two nearest neighbours twice.
+NEAREST_NEIGHBORS_PROBABILITY = 0.06
 
 
 def sample_patch(examples: np.ndarray, rng: np.random.Generator) -> np.ndarray:
     """Returns a flipped and rotated patch. Each symmetry also permutes the luma phases."""
     top, left = rng.integers(examples.shape[-1] - PATCH_SIZE + 1, size=2)
     patch = examples[rng.integers(len(examples)), ..., top : top + PATCH_SIZE, left : left + PATCH_SIZE]
+    if rng.random() < NEAREST_NEIGHBORS_PROBABILITY:
+        patch = patch[[0, 1, 2, 3, 2, 3][: len(patch)]]
     row_step, column_step, transposition = rng.integers(2, size=3) * 2 - 1
     patch = patch[..., ::row_step, ::column_step]
     phases = np.arange(4).reshape(2, 2)[::row_step, ::column_step]

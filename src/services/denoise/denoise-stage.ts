@@ -1,4 +1,5 @@
 import type { FrameTiming } from '../../domain/frame';
+import { countPixels } from '../../domain/geometry';
 import { releasePicture, type FrameStage, type StageContext, type TensorFrame } from '../pipeline/stage';
 import type { TilingOptions } from '../tiling/strips';
 import { createFrameDenoiser } from './frame-denoiser';
@@ -9,6 +10,8 @@ export const DENOISE_CONTEXT_FRAMES = { before: 2, after: 2 };
 
 /** The order in which the models take their neighbours. A model may take only the first two. */
 const NEIGHBOR_OFFSETS = [-1, 1, -2, 2];
+/** Larger frames pass their nearest neighbours twice, because holding one 4K frame costs 58 MB. */
+const MAX_WIDE_WINDOW_PIXELS = 2560 * 1440;
 
 /**
  * Denoises each frame with its motion-compensated neighbours. Only source frames are read, never earlier
@@ -19,7 +22,9 @@ export async function createDenoiseStage(context: StageContext, tiling?: TilingO
     createMotionEstimator(context),
     createFrameDenoiser(context, tiling),
   ]);
-  const offsets = NEIGHBOR_OFFSETS.slice(0, denoiser.neighborCount);
+  const modelOffsets = NEIGHBOR_OFFSETS.slice(0, denoiser.neighborCount);
+  const offsets =
+    countPixels(context.size) > MAX_WIDE_WINDOW_PIXELS ? modelOffsets.map(Math.sign) : modelOffsets;
   const temporalRadius = Math.max(...offsets);
 
   function denoiseFrame(window: (AnalyzedPicture & FrameTiming)[], index: number): TensorFrame {

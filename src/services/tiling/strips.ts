@@ -1,4 +1,4 @@
-import type { ComputeBackendKind, ComputeSession, Tensor } from '../../domain/ports/compute';
+import type { ComputeSession, Tensor } from '../../domain/ports/compute';
 
 /** Full-width strips of equal height, so that one compiled program serves them all. */
 export interface StripPlan {
@@ -19,22 +19,19 @@ export interface StripConstraints {
 }
 
 export interface TilingOptions {
-  /** Upper bound on the largest tensor of a strip, overlap excluded. The default depends on the back end. */
+  /** Upper bound on the largest tensor of a strip, overlap excluded. */
   maxTensorBytes?: number;
 }
 
-/**
- * A WASM worker never returns memory and there is one per core, so their strips are small. WebGPU guarantees
- * storage bindings of 128 MiB.
- */
-const MAX_TENSOR_BYTES: Record<ComputeBackendKind, number> = { cpu: 24 * 2 ** 20, gpu: 64 * 2 ** 20 };
+/** About four tensors of this size are live in a strip's graph, on the GPU or in each CPU worker. */
+const MAX_TENSOR_BYTES = 32 * 2 ** 20;
 /** Strips that exist only to occupy more workers add at most this fraction of redundant work. */
 const MAX_PARALLEL_OVERHEAD = 0.25;
 
 export function planStrips(
-  { kind, concurrency }: Pick<ComputeSession, 'kind' | 'concurrency'>,
+  { concurrency }: Pick<ComputeSession, 'concurrency'>,
   { rowCount, alignment, overlap, bytesPerRow }: StripConstraints,
-  { maxTensorBytes = MAX_TENSOR_BYTES[kind] }: TilingOptions = {},
+  { maxTensorBytes = MAX_TENSOR_BYTES }: TilingOptions = {},
 ): StripPlan {
   const countForMemory = Math.ceil((rowCount * bytesPerRow) / maxTensorBytes);
   const countForWorkers = Math.min(concurrency, Math.floor((rowCount * MAX_PARALLEL_OVERHEAD) / overlap));
