@@ -1,6 +1,6 @@
 import type { HdrMetadata } from '../../domain/ports/codecs';
 import { BitReader } from './bit-reader';
-import { readUint, sliceBytes } from './bytes';
+import { concatBytes, readUint, sliceBytes } from './bytes';
 import { convertFixedPointMasteringDisplay } from './mastering-display';
 import { createColorTags, IDENTITY_MATRIX, type SequenceInfo } from './sequence-info';
 

@@ -44,10 +44,8 @@ async function* readSegmentPackets(
   const trackRange = shiftRange(segment, segment.trackOffsetUs);
   const trackTimeOfZero = toSeconds(range.startUs + segment.trackOffsetUs);
   const preRollUs = segment.startUs === range.startUs ? await getPreRollUs(track, range) : 0;
-  for await (const sourcePacket of readPackets(track, {
-    ...trackRange,
-    startUs: trackRange.startUs - preRollUs,
-  })) {
+  const readRange = { ...trackRange, startUs: trackRange.startUs - preRollUs };
+  for await (const sourcePacket of readPackets(track, readRange)) {
     const packet = isPcmCodec(track.codec) ? trimPcmPacket(sourcePacket, track, trackRange) : sourcePacket;
     if (packet.byteLength > 0) yield packet.clone({ timestamp: packet.timestamp - trackTimeOfZero });
   }
@@ -71,8 +69,10 @@ async function* readPackets(
     packet = await sink.getNextPacket(firstPacket);
     if (packet) yield firstPacket.clone({ timestamp: packet.timestamp, duration: 0 });
   }
-  for (; packet && toMicroseconds(packet.timestamp) < endUs; packet = await sink.getNextPacket(packet))
+  while (packet && toMicroseconds(packet.timestamp) < endUs) {
     yield packet;
+    packet = await sink.getNextPacket(packet);
+  }
 }
 
 /** A PCM packet can last a second, but it can be cut at any sample. */
