@@ -30,7 +30,7 @@ async function synthesizeMiddleFrame(layout: InterpolationLayout) {
 it('leaves no seam between strips', async () => {
   const size = { width: 40, height: 70 };
   const expected = await synthesizeMiddleFrame(planLayout(size, 'high'));
-  const actual = await synthesizeMiddleFrame(planLayout(size, 'high', size.width * 24));
+  const actual = await synthesizeMiddleFrame(planLayout(size, 'high', 3));
   // Strips pad the top and bottom of the frame differently, so those rows are left out.
   const innerRows = { y: 8, width: size.width, height: size.height - 16 };
   expect(measureError(actual.luma, toPattern(expected.luma), innerRows)).toBeLessThan(0.01);

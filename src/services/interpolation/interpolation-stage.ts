@@ -20,8 +20,8 @@ export interface InterpolationOptions {
   targetFps: Exclude<TargetFps, 'original'>;
 }
 
-/** Source pixels that each of the two read-ahead queues may hold: four 1080p frames, one at 4K, none at 8K. */
-const LOOKAHEAD_PIXEL_BUDGET = 4096 * 2160;
+/** Source pixels that each of the two read-ahead queues may hold: three frames at 1080p, none at 4K. */
+const LOOKAHEAD_PIXEL_BUDGET = 3 * 1920 * 1080;
 
 /**
  * Resamples a clip to an even `targetFps`. The output starts at the first frame's timestamp and ends, to

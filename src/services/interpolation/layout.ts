@@ -23,8 +23,10 @@ const ACCURACY_PROFILES = {
   high: { maxImagePixelCount: 960 * 540, usesAlignNetwork: true, usesDetailNetwork: true },
 } satisfies Record<Accuracy, unknown>;
 
-/** 1080p renders in one run. The widest tensor of a strip, 10 floats a pixel, then takes 80 MiB. */
-const MAX_STRIP_PIXEL_COUNT = 1920 * 1088;
+/** Up to 1080p, a frame renders in one run. Its widest tensor, 10 floats a pixel, then takes 80 MiB. */
+const MAX_WHOLE_PIXEL_COUNT = 1920 * 1088;
+/** Larger frames take much memory themselves, so their strips are smaller. */
+const STRIP_PIXEL_COUNT = MAX_WHOLE_PIXEL_COUNT / 2;
 
 /** The motion network halves its input twice. */
 const LEVEL_ALIGNMENT = 4;
@@ -33,14 +35,14 @@ const MIN_LEVEL_SIDE = 12;
 export function planLayout(
   frameSize: Size,
   accuracy: Accuracy,
-  maxStripPixelCount = MAX_STRIP_PIXEL_COUNT,
+  stripCount = countStrips(frameSize),
 ): InterpolationLayout {
   const { maxImagePixelCount, ...networks } = ACCURACY_PROFILES[accuracy];
   const pixelCount = countPixels(frameSize);
   const imageSize = scaleLevel(frameSize, Math.min(0.5, Math.sqrt(maxImagePixelCount / pixelCount)));
   const cellSize = halveSize(imageSize);
   const fieldSize = networks.usesAlignNetwork ? imageSize : cellSize;
-  const strips = divideRows(frameSize.height, Math.ceil(pixelCount / maxStripPixelCount));
+  const strips = divideRows(frameSize.height, stripCount);
   return { frameSize, imageSize, cellSize, fieldSize, strips, ...networks };
 }
 
@@ -52,6 +54,11 @@ export function listLevelSizes(size: Size): Size[] {
 
 export function halveSize({ width, height }: Size): Size {
   return { width: width / 2, height: height / 2 };
+}
+
+function countStrips(frameSize: Size): number {
+  const pixelCount = countPixels(frameSize);
+  return pixelCount <= MAX_WHOLE_PIXEL_COUNT ? 1 : Math.ceil(pixelCount / STRIP_PIXEL_COUNT);
 }
 
 function divideRows(rowCount: number, stripCount: number): StripPlan {
