@@ -65,6 +65,8 @@ export class FfmpegDecoder extends FfmpegCodec<DecoderOptions, FrameHeader> impl
     const filters = `${KEEP_RANGE_FILTER},format=${getFfmpegPixelFormat(bitDepth)},showinfo=checksum=0`;
     const commandArguments = [
       ['-fflags', '+noparse+nofillin', '-probesize', '32', '-noautorotate', '-threads', '1'],
+      // Otherwise ffmpeg drops the first B-frame of H.264 whose SPS states no reorder limit.
+      ['-strict', 'strict'],
       ['-f', 'ivf', '-c:v', decoderName, '-i', 'pipe:0', '-copyts', '-vf', filters, '-autoscale', '0'],
       [
         '-fps_mode',
