@@ -1,5 +1,6 @@
 import { test as base, expect, type Page } from '@playwright/test';
 import { runInEnginePage } from '../../scripts/support/engine-page';
+import { computeVideoBitrate } from '../../src/domain/estimates';
 import type { TrimRange } from '../../src/domain/trim';
 import { concatBytes } from '../../src/infrastructure/bitstream/bytes';
 import type { FixtureName } from '../fixtures/recipes';
@@ -84,6 +85,12 @@ test.describe('every frame is exported', () => {
     { title: 'interlaced', source: readFixture('interlaced.mp4'), size: [96, 64], frameCount: 10 },
     { title: 'a variable rate', source: readFixture('variable-rate.mp4'), size: [96, 64], frameCount: 20 },
     {
+      title: 'an open GOP without an IDR frame',
+      source: readFixture('open-gop-h264-without-idr.mp4'),
+      size: [96, 64],
+      frameCount: 30,
+    },
+    {
       title: 'a size change',
       source: concatBytes([readFixture('smaller.m2ts'), readFixture('larger.m2ts')]),
       size: [96, 64],
@@ -119,6 +126,15 @@ test('HDR10 is written at 10 bits with its mastering metadata', async ({ engineP
   expect(searchBox(output, 'mdcv')).toHaveLength(24);
   expect((await readMediaFacts(output)).video.codecString).toMatch(/^(vp09\.02|hvc1\.2)\./);
 });
+
+for (const name of ['moving-24fps.mp4', 'high-rate.mp4'] as const) {
+  test(`${name} is encoded within 30% of the planned bitrate`, async ({ enginePage }) => {
+    const { info, video } = await readMediaFacts(await exportVideo(enginePage, readFixture(name)));
+    const bitCount = video.packets.reduce((sum, { byteLength }) => sum + 8 * byteLength, 0);
+    const plannedBitCount = (computeVideoBitrate(info, info.fps, info.bitDepth) * info.durationMs) / 1000;
+    expect(Math.abs(bitCount / plannedBitCount - 1)).toBeLessThan(0.3);
+  });
+}
 
 test('damaged video data fails the export', async ({ enginePage }) => {
   const source = readFixture('hlg-vp9-rotated.mp4');

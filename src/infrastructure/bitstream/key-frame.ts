@@ -1,5 +1,6 @@
 import type { HdrMetadata, VideoCodec } from '../../domain/ports/codecs';
 import { AV1_RECORD_HEADER_SIZE, parseAv1KeyFrame } from './av1';
+import { BitReader } from './bit-reader';
 import { concatBytes } from './bytes';
 import { parseDecoderRecord, splitPacket } from './decoder-record';
 import { getNalType, isNalCodec, isSps, NAL_TYPES, type NalCodec } from './nal-units';
@@ -49,6 +50,13 @@ export function isDecodableLeadingFrame(
   return codec === 'avc'
     ? hasNalType(frames.key, NAL_TYPES.avc.idr)
     : !hasNalType(frames.leading, NAL_TYPES.hevc.raslN, NAL_TYPES.hevc.raslR);
+}
+
+/** Whether an H.264 frame starts an open GOP: it is not an IDR frame, but is marked as complete in itself. */
+export function isAvcRecoveryPoint(data: Uint8Array, record?: Uint8Array): boolean {
+  const message = readSeiMessages('avc', splitPacket('avc', data, record)).get(SEI_TYPES.recoveryPoint);
+  const recoveryFrameCount = message && new BitReader(message).readExpGolomb();
+  return recoveryFrameCount === 0;
 }
 
 function inspectNalUnits(codec: NalCodec, data: Uint8Array, record?: Uint8Array): BitstreamInfo {

@@ -6,7 +6,12 @@ import {
   type NalCodec,
 } from './nal-units';
 
-export const SEI_TYPES = { masteringDisplay: 137, contentLightLevel: 144, alternativeTransfer: 147 } as const;
+export const SEI_TYPES = {
+  recoveryPoint: 6,
+  masteringDisplay: 137,
+  contentLightLevel: 144,
+  alternativeTransfer: 147,
+} as const;
 
 /** The payload of each SEI message among `nalUnits`, by payload type. Skips a message that ends early. */
 export function readSeiMessages(codec: NalCodec, nalUnits: readonly Uint8Array[]): Map<number, Uint8Array> {

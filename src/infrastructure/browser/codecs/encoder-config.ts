@@ -8,6 +8,7 @@ export interface EncoderChoice {
 
 /** The most widely playable first. */
 const PREFERRED_CODECS: EncoderCodec[] = ['avc', 'hevc', 'vp9', 'av1'];
+const OPENH264_MAX_FPS = 60;
 
 export async function findEncoderConfig(
   shape: StreamShape,
@@ -29,7 +30,22 @@ export async function findEncoderConfig(
       latencyMode: 'quality',
       hardwareAcceleration,
     };
-    if ((await VideoEncoder.isConfigSupported(config)).supported) return { codec, config };
+    if ((await VideoEncoder.isConfigSupported(config)).supported) {
+      return { codec, config: codec === 'avc' ? await correctAvcBitrate(config, shape) : config };
+    }
   }
   return undefined;
+}
+
+/** Browsers' software H.264 encoder budgets each frame for at most 60 fps, so 120 fps would double the file. */
+async function correctAvcBitrate(
+  config: VideoEncoderConfig,
+  { fps, bitrate }: StreamShape,
+): Promise<VideoEncoderConfig> {
+  if (fps <= OPENH264_MAX_FPS) return config;
+  const hardware = await VideoEncoder.isConfigSupported({
+    ...config,
+    hardwareAcceleration: 'prefer-hardware',
+  });
+  return hardware.supported ? config : { ...config, bitrate: Math.round((bitrate * OPENH264_MAX_FPS) / fps) };
 }

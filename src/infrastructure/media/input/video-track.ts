@@ -7,6 +7,7 @@ import { isDecodableLeadingFrame } from '../../bitstream/key-frame';
 import { createStreamConverter } from '../../bitstream/stream-converter';
 import { toLookupSeconds, toMicroseconds, toSeconds } from '../time';
 import type { VideoTrackHeader } from '../track-header';
+import { findFirstKeyPacket, findKeyPacket, isKeyPacket } from './key-packets';
 import { readVideoFormat, type VideoFormat } from './video-format';
 
 /** A video track's packets and frame times. All times are on the track's own timeline. */
@@ -31,12 +32,10 @@ const DEFAULT_FPS = 30;
 /** Matroska muxers that do not know the last frame's duration write 0 or one tick. */
 const MAX_PLACEHOLDER_DURATION_US = 1000;
 const METADATA_ONLY = { metadataOnly: true };
-/** Containers can flag packets as key frames that a decoder cannot start from. */
-const VERIFIED = { verifyKeyPackets: true };
 
 export async function openVideoTrack(track: InputVideoTrack, header: VideoTrackHeader): Promise<VideoTrack> {
   const sink = new EncodedPacketSink(track);
-  const firstKeyPacket = await sink.getFirstKeyPacket(VERIFIED);
+  const firstKeyPacket = await findFirstKeyPacket(track);
   if (!firstKeyPacket) throw new AppError('unreadable', 'The video track has no key frame');
   const format = await readVideoFormat(track, header, firstKeyPacket.data);
   const converter = createStreamConverter(format.config, firstKeyPacket.data);
@@ -44,8 +43,7 @@ export async function openVideoTrack(track: InputVideoTrack, header: VideoTrackH
   const fps = await measureFps(readSortedTimestamps(sink, firstKeyPacket, startUs));
   const endUs = await findEndTimestamp(sink, fps);
 
-  const findKeyPacket = async (timeUs: number) =>
-    (await sink.getKeyPacket(toLookupSeconds(timeUs), VERIFIED)) ?? firstKeyPacket;
+  const findStartPacket = async (timeUs: number) => (await findKeyPacket(track, timeUs)) ?? firstKeyPacket;
 
   return {
     format,
@@ -54,7 +52,7 @@ export async function openVideoTrack(track: InputVideoTrack, header: VideoTrackH
     fps,
     async *readFrameTimes(fromUs) {
       let timestampUs: number | undefined;
-      for await (const nextUs of readSortedTimestamps(sink, await findKeyPacket(fromUs), startUs)) {
+      for await (const nextUs of readSortedTimestamps(sink, await findStartPacket(fromUs), startUs)) {
         if (nextUs >= endUs) throw createTimestampJumpError(nextUs, endUs);
         if (timestampUs !== undefined && nextUs > fromUs)
           yield { timestampUs, durationUs: nextUs - timestampUs };
@@ -63,14 +61,14 @@ export async function openVideoTrack(track: InputVideoTrack, header: VideoTrackH
       if (timestampUs !== undefined) yield { timestampUs, durationUs: endUs - timestampUs };
     },
     async *readPackets(range) {
-      const keyPacket = await findKeyPacket(range.startUs);
+      const keyPacket = await findStartPacket(range.startUs);
       const lastSequenceNumber = await findLastSequenceNumber(sink, range.endUs);
       const recentTimestamps: number[] = [];
       for await (const packet of readDecodablePackets(sink, keyPacket, format.config)) {
         let timestampUs = Math.max(0, getTimestampUs(packet) - startUs);
         while (recentTimestamps.includes(timestampUs)) timestampUs++;
         if (recentTimestamps.push(timestampUs) > MAX_REORDER_COUNT) recentTimestamps.shift();
-        const isKeyFrame = packet.type === 'key';
+        const isKeyFrame = await isKeyPacket(track, packet);
         const data = converter.convertPacket({ data: packet.data, isKeyFrame });
         yield { data, isKeyFrame, timestampUs, durationUs: toMicroseconds(packet.duration) };
         if (packet.sequenceNumber >= lastSequenceNumber) return;
@@ -94,11 +92,7 @@ async function* readDecodablePackets(
   keyPacket: EncodedPacket,
   { codec, description }: StreamConfig,
 ): AsyncGenerator<EncodedPacket> {
-  for (
-    let packet: EncodedPacket | null = keyPacket;
-    packet;
-    packet = await sink.getNextPacket(packet, VERIFIED)
-  ) {
+  for (let packet: EncodedPacket | null = keyPacket; packet; packet = await sink.getNextPacket(packet)) {
     const isDecodable =
       packet.timestamp >= keyPacket.timestamp ||
       isDecodableLeadingFrame(codec, { key: keyPacket.data, leading: packet.data }, description);
