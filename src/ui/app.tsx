@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider, type ProviderProps } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Services } from '../services/app/services';
+import { ErrorBoundary } from './components/error-boundary';
 import { ErrorToastProvider } from './components/error-toast';
 import { Icon, type IconName } from './components/icon';
 import { ServicesContext } from './hooks/use-services';
@@ -25,7 +26,9 @@ export function App({ services }: { services: Services }) {
           <ServicesContext value={services}>
             <ErrorToastProvider>
               <LaunchGate>
-                <Navigator />
+                <ErrorBoundary>
+                  <Navigator />
+                </ErrorBoundary>
               </LaunchGate>
             </ErrorToastProvider>
           </ServicesContext>

@@ -1,15 +1,13 @@
 import { useFonts } from 'expo-font';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { BrandedScreen } from './components/branded-screen';
 import { Button } from './components/buttons';
 import { EmptyState } from './components/empty-state';
 import { Mark } from './components/mark';
-import { Text } from './components/text';
 import { useResource } from './hooks/use-resource';
 import { useAppState, useServices } from './hooks/use-services';
 import { ERROR_MESSAGES } from './text/messages';
-import { spacing } from './theme';
 import { fontAssets } from './theme/fonts';
 
 /** The size of the mark on the system's splash screen, which the loading view continues. */
@@ -56,28 +54,6 @@ export function LaunchGate({ children }: { children: ReactNode }) {
   return children;
 }
 
-function BrandedScreen({ children }: { children: ReactNode }) {
-  return (
-    <SafeAreaView role="main" style={styles.screen}>
-      <View style={styles.brand}>
-        <Mark size={28} />
-        <Text variant="heading" role="heading" constrained>
-          Burnish
-        </Text>
-      </View>
-      {children}
-    </SafeAreaView>
-  );
-}
-
 const styles = StyleSheet.create({
   splash: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  screen: { flex: 1 },
-  brand: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.sm,
-    padding: spacing.xl,
-  },
 });

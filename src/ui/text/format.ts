@@ -61,12 +61,10 @@ export function formatBytes(bytes: number): string {
   return `${(bytes / 1e9).toFixed(1)} GB`;
 }
 
-/** The time for today, and otherwise the date, with its year if that is not the current one. */
+/** "Today" or the date, with its year if that is not the current one. */
 export function formatDate(isoDate: string, now = new Date()): string {
   const date = new Date(isoDate);
-  if (date.toDateString() === now.toDateString()) {
-    return date.toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
-  }
+  if (date.toDateString() === now.toDateString()) return 'Today';
   const year = date.getFullYear() === now.getFullYear() ? undefined : 'numeric';
   return date.toLocaleDateString(undefined, { day: 'numeric', month: 'short', year });
 }

@@ -32,12 +32,14 @@ export function EditorFooter({ job, source, plan, isPreviewPending }: EditorFoot
   const [refusal, setRefusal] = useState<{ code: ErrorCode; jobUpdatedAt: string }>();
   const errorCode = plan.blocker ?? (refusal?.jobUpdatedAt === job.updatedAt ? refusal.code : null);
 
+  const canStart = !isOtherJobRunning && !isStarting && !isRunning(job) && !plan.blocker;
+
   const duration = useResource({
     key: [plan.size, plan.frameCount, job.targetFps, job.denoise, job.accuracy],
     load: () => previews.estimateDuration(job.id),
     cancel: () => void previews.cancelPreview(),
     // The measurement shares the engine with the preview, which goes first.
-    enabled: isFocused && !isPreviewPending && !isOtherJobRunning && !isStarting && !plan.blocker,
+    enabled: isFocused && !isPreviewPending && canStart,
     debounceMs: 100,
   });
 
@@ -47,6 +49,7 @@ export function EditorFooter({ job, source, plan, isPreviewPending }: EditorFoot
       await exporter.startExport(job.id);
     } catch (error) {
       setRefusal({ code: toAppError(error).code, jobUpdatedAt: job.updatedAt });
+    } finally {
       setIsStarting(false);
     }
   }
@@ -69,7 +72,7 @@ export function EditorFooter({ job, source, plan, isPreviewPending }: EditorFoot
         </View>
         <Button
           label="Start"
-          disabled={isOtherJobRunning || isStarting || plan.blocker !== null}
+          disabled={!canStart}
           onPress={startExport}
           style={!isStacked && styles.inlineButton}
         />
