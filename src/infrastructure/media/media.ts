@@ -11,8 +11,8 @@ export function createMedia(
   files: Pick<FileStore, 'openReader' | 'openWriter' | 'remove'>,
   codecs: VideoCodecs,
 ): Media {
-  // mediabunny warns about codecs and edit lists that this module handles or reports itself.
-  Logging.level = LogLevel.Errors;
+  // mediabunny logs codecs, edit lists and damaged data that this module handles or reports itself.
+  Logging.level = LogLevel.Silent;
   return {
     async openInput(path) {
       const clip = await openClip(await files.openReader(path), codecs);

@@ -45,6 +45,7 @@ describe('openInput', () => {
     ['10-bit SDR', 'open-gop-hevc.mp4', { hdr: 'none', bitDepth: 10 }],
     ['the duration of a fragmented file', 'flash-beep-fragmented.mp4', { durationMs: 3000 }],
     ['the duration that longer audio gives', 'late-video.mp4', { durationMs: 2500 }],
+    ['audio that the demuxer omits', 'uncopyable-audio.m2ts', { hasAudio: true, droppedAudioTrackCount: 1 }],
     ['H.263', 'h263.3gp', { codec: 'h263', width: 128 }],
     ['MPEG-4 Part 2', 'mpeg4.mp4', { codec: 'mpeg4', width: 96 }],
     [

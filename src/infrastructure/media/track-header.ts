@@ -31,6 +31,8 @@ export interface AudioTrackHeader {
 export interface ContainerHeader {
   videoTracks: VideoTrackHeader[];
   audioTracks: AudioTrackHeader[];
+  /** Audio tracks that mediabunny does not list at all. */
+  omittedAudioTrackCount?: number;
   /** Raw metadata tags that take precedence over mediabunny's. */
   tags?: Record<string, string>;
   /** Set if the file ends in data that the demuxer must not read. */

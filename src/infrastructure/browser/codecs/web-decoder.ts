@@ -6,6 +6,7 @@ import type { NalCodec } from '../../bitstream/nal-units';
 import { addAvcReorderLimit } from '../../bitstream/sps';
 import { createStreamConverter, type StreamConverter } from '../../bitstream/stream-converter';
 import { createCodecMonitor } from './codec-monitor';
+import { createFrameQueue } from './frame-queue';
 
 /** Keeps the decoder busy while a frame is processed, without piling up decoded frames. */
 const MAX_QUEUED_PACKETS = 2;
@@ -19,11 +20,12 @@ export async function* decodePackets(
   packets: AsyncIterable<VideoPacket>,
 ): AsyncGenerator<RawFrame> {
   const monitor = createCodecMonitor();
-  const frames: VideoFrame[] = [];
+  const frames = createFrameQueue<VideoFrame>();
+  let isFlushed = false;
   const copyFrame = createFrameCopier();
   const decoder = new VideoDecoder({
     output(frame) {
-      frames.push(frame);
+      frames.addFrame(frame);
       monitor.notify();
     },
     error: monitor.reportError,
@@ -32,8 +34,8 @@ export async function* decodePackets(
 
   async function* yieldFramesUntil(condition: () => boolean): AsyncGenerator<RawFrame> {
     while (true) {
-      await monitor.waitUntil(() => frames.length > 0 || condition());
-      const frame = frames.shift();
+      await monitor.waitUntil(() => frames.isFrameReady() || condition());
+      const frame = frames.isFrameReady() || isFlushed ? frames.takeFrame() : undefined;
       if (!frame) return;
       yield await copyFrame(frame).finally(() => frame.close());
     }
@@ -43,13 +45,13 @@ export async function* decodePackets(
     let converter: StreamConverter | undefined;
     for await (const packet of packets) {
       converter ??= await configureDecoder(decoder, config, packet);
+      frames.expectFrame(packet.timestampUs);
       const type = packet.isKeyFrame ? 'key' : 'delta';
       decoder.decode(
         new EncodedVideoChunk({ type, timestamp: packet.timestampUs, data: converter.convertPacket(packet) }),
       );
       yield* yieldFramesUntil(() => decoder.decodeQueueSize < MAX_QUEUED_PACKETS);
     }
-    let isFlushed = false;
     decoder.flush().then(() => {
       isFlushed = true;
       monitor.notify();
@@ -59,7 +61,7 @@ export async function* decodePackets(
     throw toAppError(monitor.getError() ?? error, 'decoderFailed');
   } finally {
     if (decoder.state !== 'closed') decoder.close();
-    for (const frame of frames) frame.close();
+    for (let frame = frames.takeFrame(); frame; frame = frames.takeFrame()) frame.close();
   }
 }
 

@@ -1,7 +1,7 @@
 import type { AudioCodec, Input, InputAudioTrack } from 'mediabunny';
 import type { Box } from '../mp4/boxes';
 import { toMicroseconds } from '../time';
-import type { AudioTrackHeader } from '../track-header';
+import type { AudioTrackHeader, ContainerHeader } from '../track-header';
 import { listSegments, type Segment } from './timeline';
 
 /** An audio track whose packets can be copied. */
@@ -31,13 +31,13 @@ const CARRIED_ENTRY_TYPES = ['samr', 'sawb', 'alac'];
 const CARRIER_CODEC = 'mp3';
 const BITRATE_SAMPLE_COUNT = 200;
 
-export async function readAudioTracks(demuxer: Input, headers: AudioTrackHeader[]): Promise<AudioTracks> {
-  const tracks: AudioTracks = { copyable: [], audibleCount: 0 };
+export async function readAudioTracks(demuxer: Input, container: ContainerHeader): Promise<AudioTracks> {
+  const tracks: AudioTracks = { copyable: [], audibleCount: container.omittedAudioTrackCount ?? 0 };
   const sources = await demuxer.getAudioTracks({
     sortBy: async (track) => ((await track.getDisposition()).default ? 0 : 1),
   });
   for (const source of sources) {
-    const header = headers[source.number - 1] ?? {};
+    const header = container.audioTracks[source.number - 1] ?? {};
     const startUs = toMicroseconds(await source.getFirstTimestamp());
     const segments = listSegments(
       { startUs, endUs: toMicroseconds(await source.computeDuration()) },

@@ -7,7 +7,7 @@ import { readCaptureMetadata, type CaptureMetadata } from '../capture-metadata';
 import { selectAudioTracks } from '../output/containers';
 import type { ContainerHeader } from '../track-header';
 import { readAudioTracks, type AudioTrack } from './audio-tracks';
-import { createDemuxer, findVideoTrack, readContainerHeader } from './container';
+import { createDemuxer, readContainerHeader } from './container';
 import { listSegments, rebaseSegments, type Segment } from './timeline';
 import { openVideoTrack, type VideoTrack } from './video-track';
 
@@ -36,7 +36,7 @@ export async function openClip(reader: FileReader, codecs: VideoCodecs): Promise
   try {
     const header = await readContainerHeader(reader);
     demuxer = createDemuxer(reader, header);
-    const clip = await readClip(demuxer, reader, header);
+    const clip = await readClip(demuxer, header);
     const { codec, codecString, width, height } = clip.video.decoderConfig;
     if (!(await codecs.canDecode(clip.video.decoderConfig))) {
       throw new AppError(
@@ -51,18 +51,15 @@ export async function openClip(reader: FileReader, codecs: VideoCodecs): Promise
   }
 }
 
-async function readClip(
-  demuxer: Input,
-  reader: FileReader,
-  header: ContainerHeader,
-): Promise<Omit<Clip, 'close'>> {
-  const track = await findVideoTrack(demuxer, reader);
+async function readClip(demuxer: Input, header: ContainerHeader): Promise<Omit<Clip, 'close'>> {
+  const track = await demuxer.getPrimaryVideoTrack();
+  if (!track) throw new AppError('noVideoTrack', 'The file has no video track');
   const trackHeader = header.videoTracks[track.number - 1] ?? {};
   const video = await openVideoTrack(track, trackHeader);
   const videoSegments = listSegments(video.span, trackHeader.edits);
   if (videoSegments.length === 0) throw new AppError('unreadable', 'The edit list shows no video frame');
 
-  const audio = await readAudioTracks(demuxer, header.audioTracks);
+  const audio = await readAudioTracks(demuxer, header);
   const audioTracks = selectAudioTracks(audio.copyable, video.format);
   const segments = [...videoSegments, ...audioTracks.flatMap((audioTrack) => audioTrack.segments)];
   const originUs = Math.min(...segments.map(({ startUs }) => startUs));

@@ -1,9 +1,10 @@
-import { CustomSource, Input, MATROSKA, MP4, MPEG_TS, QTFF, WEBM, type InputVideoTrack } from 'mediabunny';
+import { CustomSource, Input, MATROSKA, MP4, MPEG_TS, QTFF, WEBM } from 'mediabunny';
 import { AppError, type ErrorCode } from '../../../domain/errors';
 import type { FileReader } from '../../../domain/ports/files';
-import { decodeLatin1, findBytes } from '../../bitstream/bytes';
+import { decodeLatin1 } from '../../bitstream/bytes';
 import { readMatroskaHeader } from '../matroska/matroska-header';
 import { readMp4Header } from '../mp4/mp4-header';
+import { readTransportStreamHeader } from '../mpeg-ts/transport-stream-header';
 import type { ContainerHeader } from '../track-header';
 
 interface RefusedFormat {
@@ -26,8 +27,6 @@ const REFUSED_FORMATS: RefusedFormat[] = [
   { name: 'MP3 audio', signature: 'ID3', code: 'noVideoTrack' },
   { name: 'FLAC audio', signature: 'fLaC', code: 'noVideoTrack' },
 ];
-const VIDEO_PES_START_CODE = [0, 0, 1, 0xe0];
-const TRANSPORT_STREAM_SCAN_SIZE = 2 ** 18;
 
 /** Identifies the container by its first bytes, never by the file's name, and reads its header. */
 export async function readContainerHeader(reader: FileReader): Promise<ContainerHeader> {
@@ -37,7 +36,7 @@ export async function readContainerHeader(reader: FileReader): Promise<Container
   if (start.startsWith(MATROSKA_SIGNATURE)) return readMatroskaHeader(reader);
   const refused = REFUSED_FORMATS.find(({ signature, offset }) => start.startsWith(signature, offset));
   if (refused) throw new AppError(refused.code, `The ${refused.name} format is not supported`);
-  return { videoTracks: [], audioTracks: [] };
+  return readTransportStreamHeader(reader);
 }
 
 export function createDemuxer(reader: FileReader, { readableSize }: ContainerHeader): Input {
@@ -49,17 +48,4 @@ export function createDemuxer(reader: FileReader, { readableSize }: ContainerHea
     handleUnhandledError: () => {},
   });
   return new Input({ source, formats: [MP4, QTFF, MATROSKA, WEBM, MPEG_TS] });
-}
-
-export async function findVideoTrack(demuxer: Input, reader: FileReader): Promise<InputVideoTrack> {
-  const track = await demuxer.getPrimaryVideoTrack();
-  if (track) return track;
-  // mediabunny omits a transport stream's tracks in codecs that it does not know, such as MPEG-2.
-  if ((await demuxer.getFormat()) === MPEG_TS) {
-    const start = await reader.read(0, Math.min(TRANSPORT_STREAM_SCAN_SIZE, reader.size));
-    if (findBytes(start, VIDEO_PES_START_CODE) !== -1) {
-      throw new AppError('unsupportedCodec', "The transport stream's video codec is neither H.264 nor HEVC");
-    }
-  }
-  throw new AppError('noVideoTrack', 'The file has no video track');
 }
