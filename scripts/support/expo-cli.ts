@@ -12,7 +12,8 @@ export function runExpo(command: string, entry: 'release' | 'dev', flags: string
   const { status } = spawnSync(process.execPath, [require.resolve('expo/bin/cli'), command, ...flags], {
     cwd: resolveProjectPath(entry === 'dev' ? 'dev' : '.'),
     stdio: 'inherit',
-    env: { ...process.env, ...OFFLINE_ENVIRONMENT },
+    // The TypeScript setup would generate a second tsconfig.json in dev/.
+    env: { ...process.env, ...OFFLINE_ENVIRONMENT, EXPO_NO_TYPESCRIPT_SETUP: '1' },
   });
   if (status !== 0) process.exit(status ?? 1);
 }
