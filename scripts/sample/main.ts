@@ -54,7 +54,7 @@ async function renderSample(frameDirectory: string): Promise<void> {
   runFfmpeg(middleFrame, '-vf scale=1280:720 -quality 80', 'poster.webp');
   runFfmpeg(
     middleFrame,
-    '-vf scale=80:45,format=bgra,scale=1280:720:flags=neighbor -lossless 1',
+    '-vf scale=128:72,format=bgra,scale=1280:720:flags=neighbor -lossless 1',
     'poster-coarse.webp',
   );
 }

@@ -15,6 +15,8 @@ export const TOURS: Record<string, Tour> = {
     await app.getSlider('Scale').scrollIntoViewIfNeeded();
     await app.getText(/takes/).waitFor();
     await capture('editor');
+    await app.setScale(4);
+    await app.pressButton('High accuracy');
     await app.pressButton('Compare');
     await app.waitForPreview();
     await capture('compare');

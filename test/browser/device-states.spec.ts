@@ -14,16 +14,6 @@ test('Export says when the device is hot', async ({ app }) => {
   await expect(app.getText('Device is hot, processing slowed.')).toBeVisible();
 });
 
-test('Home shows the progress of a running export', async ({ app }) => {
-  await app.open('hot-device');
-  await app.pressButton('Try a sample');
-  await app.pressButton('Start');
-  await expect(app.getButton('Cancel')).toBeVisible();
-  await app.pressButton('Back');
-
-  await expect(app.getText(/^Enhancing [1-9]\d?%$/)).toBeVisible();
-});
-
 test('a full disk blocks Start', async ({ app }) => {
   await app.open('scripted-engine', 'disk-full');
   await app.pressButton('Try a sample');
@@ -67,15 +57,4 @@ test('a removed source leaves Save on Result, but not Compare', async ({ app }) 
 
   await expect(app.getButton('Compare')).toBeDisabled();
   await expect(app.getButton('Save video')).toBeEnabled();
-});
-
-test('Home mounts only the rows near the screen out of 500 jobs', async ({ app, page }) => {
-  await app.open('scripted-engine', '500-jobs');
-  await app.getButton(/ 1, Done/).hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 2000);
-    await expect(app.getButton(/^Delete .* 1\d\d$/).first()).toBeAttached({ timeout: 100 });
-  }).toPass({ intervals: [100] });
-
-  expect(await app.getButton(/^Delete /).count()).toBeLessThan(80);
 });

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { SegmentedButtons } from 'react-native-paper';
 import { ACCURACIES, type Accuracy } from '../../domain/job';
 import { getChoiceLabel } from '../platform/control-props';
-import { colors, typography } from '../theme';
+import { colors, MAX_BAR_FONT_SCALE, spacing, typography } from '../theme';
 import { ControlRow } from './rows';
 
 const ACCURACY_TEXT: Record<Accuracy, { label: string; hint: string }> = {
@@ -24,6 +24,7 @@ export function AccuracyRow({ title, value, onChange }: AccuracyRowProps) {
     accessibilityLabel: getChoiceLabel(`${ACCURACY_TEXT[accuracy].label} accuracy`, accuracy === value),
     style: accuracy === value && styles.selectedSegment,
     labelStyle: styles.label,
+    labelMaxFontSizeMultiplier: MAX_BAR_FONT_SCALE,
   }));
   return (
     <ControlRow title={title} status={ACCURACY_TEXT[value].hint}>
@@ -34,6 +35,6 @@ export function AccuracyRow({ title, value, onChange }: AccuracyRowProps) {
 
 const styles = StyleSheet.create({
   selectedSegment: { borderColor: colors.accent, borderEndWidth: 1 },
-  // The padding raises Paper's 38-point segment to a 44-point target.
-  label: { ...typography.label, paddingVertical: 3 },
+  // Raises Paper's 38-point segment to a 44-point target, and lets large text use its side padding.
+  label: { ...typography.label, paddingVertical: 3, marginHorizontal: -spacing.md, maxWidth: 160 },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useWindowLayout } from '../hooks/use-layout';
 import type { Message } from '../text/messages';
 import { colors, radii, spacing } from '../theme';
 import { Icon, type IconName } from './icon';
@@ -12,10 +13,11 @@ export function EmptyState({
   detail,
   children,
 }: Message & { icon?: IconName; children?: ReactNode }) {
+  const { isShort, isSideBySide } = useWindowLayout();
   return (
     <ScrollView contentContainerStyle={styles.container}>
       <View role="alert" style={styles.content}>
-        {icon && (
+        {icon && !(isShort && isSideBySide) && (
           <View style={styles.badge}>
             <Icon name={icon} size={36} color={colors.accent} />
           </View>

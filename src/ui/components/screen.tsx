@@ -85,7 +85,13 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.ground },
   column: { flex: 1, width: '100%', alignSelf: 'center' },
   spaciousColumn: { paddingTop: spacing.xl, paddingHorizontal: spacing.xl, gap: spacing.sm },
-  stackHeader: { ...header, minHeight: 56, paddingLeft: spacing.xs, gap: spacing.xs },
+  stackHeader: {
+    ...header,
+    minHeight: 56,
+    paddingLeft: spacing.xs,
+    paddingVertical: spacing.xs,
+    gap: spacing.xs,
+  },
   tabHeader: { ...header, minHeight: 68, paddingLeft: spacing.lg, gap: spacing.sm },
   title: { flex: 1 },
 });

@@ -41,6 +41,6 @@ export function Scrubber({ timeMs, startMs, endMs, fps, ...props }: ScrubberProp
 }
 
 const styles = StyleSheet.create({
-  scrubber: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  scrubber: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 2 },
   slider: { flex: 1 },
 });

@@ -11,14 +11,16 @@ interface StageLayoutProps {
   stage: ReactNode;
   /** A row directly under the picture. */
   toolbar?: ReactNode;
-  /** Pinned to the bottom. Holds the main action. */
+  /** Always in view. Holds the main action. */
   footer: ReactNode;
+  /** Beside the picture, spreads the controls and the footer over the full height instead of centring them. */
+  fillsHeight?: boolean;
   /** Scrolls between the toolbar and the footer. */
   children: ReactNode;
 }
 
 /** A picture above its controls, or beside them where there is room. The picture takes all spare space. */
-export function StageLayout({ stage, toolbar, footer, children }: StageLayoutProps) {
+export function StageLayout({ stage, toolbar, footer, fillsHeight, children }: StageLayoutProps) {
   const { width, height, isSideBySide } = useWindowLayout();
   const [scrollSize, handleScrollLayout] = useMeasuredSize();
   const [contentHeight, setContentHeight] = useState(0);
@@ -34,6 +36,7 @@ export function StageLayout({ stage, toolbar, footer, children }: StageLayoutPro
           tabIndex={isOverflowing ? 0 : undefined}
           onLayout={handleScrollLayout}
           onContentSizeChange={(_width, nextHeight) => setContentHeight(nextHeight)}
+          style={!fillsHeight && styles.compactScroll}
           contentContainerStyle={styles.controls}
         >
           {children}
@@ -51,7 +54,8 @@ const styles = StyleSheet.create({
   sidePicture: { flexBasis: 0, paddingRight: 0, paddingBottom: spacing.lg },
   stage: { flexGrow: 1 },
   toolbar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  panel: { flexShrink: 1 },
+  panel: { flexShrink: 1, justifyContent: 'center' },
+  compactScroll: { flexGrow: 0 },
   controls: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs, gap: spacing.sm },
   footer: {
     padding: spacing.lg,

@@ -55,17 +55,21 @@ export function EditorFooter({ job, source, plan, isPreviewPending }: EditorFoot
   }
 
   const isStacked = isSideBySide && !isShort;
+  const outcomeVariant = isStacked ? 'strong' : 'label';
   return (
     <>
       {errorCode && <ErrorNotice code={errorCode} />}
       <View style={[styles.bar, !isStacked && styles.inlineBar]}>
         <View style={!isStacked && styles.inlineSummary}>
-          <Text variant={isStacked ? 'strong' : 'label'} constrained>
-            {formatResolutionAndFps(source, source.fps)} →{' '}
-            <Text variant={isStacked ? 'strong' : 'label'} color="accent" constrained>
+          <View accessible style={styles.outcome}>
+            <Text
+              variant={outcomeVariant}
+              constrained
+            >{`${formatResolutionAndFps(source, source.fps)} → `}</Text>
+            <Text variant={outcomeVariant} color="accent" constrained>
               {formatResolutionAndFps(plan.size, plan.fps)}
             </Text>
-          </Text>
+          </View>
           <Text variant="caption" color="textMuted" constrained>
             {isOtherJobRunning ? 'Another video is being enhanced.' : describeEstimate(plan, duration)}
           </Text>
@@ -92,5 +96,6 @@ const styles = StyleSheet.create({
   bar: { rowGap: spacing.md, columnGap: spacing.sm },
   inlineBar: { flexDirection: 'row', alignItems: 'center' },
   inlineSummary: { flexGrow: 1, flexShrink: 1, flexBasis: 216 },
+  outcome: { flexDirection: 'row', flexWrap: 'wrap' },
   inlineButton: { flexGrow: 1 },
 });

@@ -48,6 +48,7 @@ function Editor({ job, source }: JobEntry) {
 
   return (
     <StageLayout
+      fillsHeight
       stage={
         <Stage source={source}>
           {(size) => (

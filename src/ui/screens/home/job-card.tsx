@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { TouchableRipple } from 'react-native-paper';
 import { isRunning } from '../../../domain/job';
@@ -18,6 +18,8 @@ import { getVideoTitle, summarizeJob } from '../../text/job-text';
 import { colors, radii, spacing, TOUCH_TARGET } from '../../theme';
 import { getJobStatus } from './job-status';
 
+const SWIPE_THRESHOLD = 12;
+
 interface JobCardProps extends JobEntry {
   layout: 'row' | 'tile';
   onDelete(jobId: string): void;
@@ -29,16 +31,19 @@ export const JobCard = memo(function JobCard({ job, source, layout, onDelete }: 
     activeExport?.jobId === job.id ? activeExport.progress : job.progress,
   );
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const isSwipingRef = useRef(false);
+  const pressStartXRef = useRef<number>(undefined);
   const title = getVideoTitle(source);
   const status = getJobStatus(job, progress);
   const summary = summarizeJob(job, source);
   const date = formatDate(job.createdAt);
   const isRow = layout === 'row';
 
-  function handlePress(): void {
+  function handlePress({ nativeEvent: { pageX } }: GestureResponderEvent): void {
+    const startX = pressStartXRef.current ?? pageX;
+    pressStartXRef.current = undefined;
     // A swipe with a mouse ends in a click.
-    if (!isSwipingRef.current) navigation.navigate(getJobRouteName(job), { jobId: job.id });
+    if (Math.abs(pageX - startX) > SWIPE_THRESHOLD) return;
+    navigation.navigate(getJobRouteName(job), { jobId: job.id });
   }
 
   function handleSwipe(): void {
@@ -51,15 +56,15 @@ export const JobCard = memo(function JobCard({ job, source, layout, onDelete }: 
       ref={swipeableRef}
       renderRightActions={renderDeleteHint}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
-      onSwipeableOpen={handleSwipe}
+      dragOffsetFromRightEdge={SWIPE_THRESHOLD}
+      onSwipeableWillOpen={handleSwipe}
       containerStyle={styles.container}
       childrenContainerStyle={styles.card}
     >
       <TouchableRipple
         role="button"
         aria-label={`${title}, ${status.label}, ${summary}, ${date}`}
-        onPressIn={() => (isSwipingRef.current = false)}
+        onPressIn={({ nativeEvent }) => (pressStartXRef.current = nativeEvent.pageX)}
         onPress={handlePress}
         style={styles.container}
       >

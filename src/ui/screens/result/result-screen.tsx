@@ -9,6 +9,7 @@ import { FactGrid } from '../../components/fact-grid';
 import { StackScreen } from '../../components/screen';
 import { Scrubber } from '../../components/scrubber';
 import { StageLayout } from '../../components/stage-layout';
+import { useWindowLayout } from '../../hooks/use-layout';
 import { usePlayback } from '../../hooks/use-playback';
 import { useResource } from '../../hooks/use-resource';
 import { useServices } from '../../hooks/use-services';
@@ -19,6 +20,7 @@ import { PlayButton, VideoStage } from '../../viewer/video-stage';
 import { DeliveryActions } from './delivery-actions';
 import { JobTools } from './job-tools';
 import { MissingOutput } from './missing-output';
+import { ResultHeadline } from './result-headline';
 
 export function ResultScreen({ job, source }: JobEntry) {
   const { library } = useServices();
@@ -42,6 +44,7 @@ interface OutputProps extends JobEntry {
 
 function Output({ job, source, uri, info }: OutputProps) {
   const showError = useShowError();
+  const { isShort } = useWindowLayout();
   const durationMs = getTrimDurationMs(job);
   const viewRef = useRef<VideoView>(null);
   const playback = usePlayback(uri, viewRef, 0, durationMs);
@@ -69,6 +72,7 @@ function Output({ job, source, uri, info }: OutputProps) {
       }
       footer={<DeliveryActions job={job} hasLocation={info?.latitude !== undefined} />}
     >
+      {!isShort && <ResultHeadline job={job} source={source} />}
       <FactGrid
         facts={[
           { label: 'Resolution', value: info && formatDimensions(info) },
