@@ -5,7 +5,7 @@ import type { GraphBuilder, Value } from '../../domain/graph/graph-builder';
 import { addGrid, addPixelSize, addResize, addSample } from '../frames/sampling';
 import type { TensorPicture } from '../pipeline/stage';
 import { readModelInteger } from '../tiling/model-metadata';
-import type { StripGraphBuilder, StripWindow } from '../tiling/strip-graph-builder';
+import { scaleWindow, type StripGraphBuilder, type StripWindow } from '../tiling/strip-graph-builder';
 import { roundUp, type StripPlan } from '../tiling/strips';
 import { FLOW_CELL_SIZE, getFlowSize } from './motion-estimator';
 
@@ -82,12 +82,12 @@ function createPlaneWarper(builder: StripGraphBuilder, layout: StripLayout, fram
   const flowWindow = getWindow(layout, flowMargin, 1 / FLOW_CELL_SIZE);
   const cells = builder.addWindow(`${frameName}.flow`, 2, getFlowSize(layout.lumaSize), flowWindow);
   const flow = builder.addNode('Clip', [cells, -MAX_FLOW, MAX_FLOW]);
-  // The source window starts at column 0, and `MAX_FLOW` rows above the target window.
-  const offsets = builder.addNode('Add', [flow, builder.addFloats([-layout.margin, MAX_FLOW], [1, 2, 1, 1])]);
+  // The source window starts `MAX_FLOW` pixels above and to the left of the target window.
+  const offsets = builder.addNode('Add', [flow, MAX_FLOW]);
 
   return ({ name, channelCount, size, resolution }: Plane) => {
     const target = getWindow(layout, layout.margin, resolution);
-    const source = { ...getWindow(layout, layout.margin + MAX_FLOW, resolution), left: 0, width: size.width };
+    const source = getWindow(layout, layout.margin + MAX_FLOW, resolution);
     const pixelOffsets = builder.addNode('Mul', [offsets, resolution]);
     const cellOffsets = builder.addNode('Mul', [pixelOffsets, addPixelSize(builder, source)]);
     const upsampled = addResize(builder, cellOffsets, 2, getWindow(layout, flowMargin, resolution));
@@ -99,12 +99,13 @@ function createPlaneWarper(builder: StripGraphBuilder, layout: StripLayout, fram
 
 /** Each strip with `margin` chroma pixels around it, in a plane of the given `resolution`. */
 function getWindow({ lumaSize, plan }: StripLayout, margin: number, resolution: number): StripWindow {
-  return {
-    left: -margin * resolution,
-    tops: plan.startRows.map((row) => (row - margin) * resolution),
-    width: (roundUp(lumaSize.width / 2, FLOW_CELL_SIZE) + 2 * margin) * resolution,
-    height: (plan.stripHeight + 2 * margin) * resolution,
+  const window = {
+    left: -margin,
+    tops: plan.startRows.map((row) => row - margin),
+    width: roundUp(lumaSize.width / 2, FLOW_CELL_SIZE) + 2 * margin,
+    height: plan.stripHeight + 2 * margin,
   };
+  return scaleWindow(window, resolution);
 }
 
 function addCrop(builder: GraphBuilder, planes: Value, inset: number, { width, height }: Size): Value {

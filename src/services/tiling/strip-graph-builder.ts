@@ -3,7 +3,10 @@ import type { Shape } from '../../domain/graph/graph';
 import { GraphBuilder, type Value } from '../../domain/graph/graph-builder';
 import type { ComputeSession, Tensor } from '../../domain/ports/compute';
 
-/** The part of a plane that each strip reads. Outside the plane, its edge samples repeat. */
+/**
+ * The part of a plane that each strip reads. The plane is mirrored at its edges: repeating the edge samples
+ * would turn their noise into lines, which the denoiser keeps.
+ */
 export interface StripWindow extends Size {
   /** Zero or negative. */
   left: number;
@@ -34,17 +37,13 @@ export class StripGraphBuilder extends GraphBuilder {
       const rowIndices = window.tops.map((top, stripIndex) =>
         Int32Array.from(
           { length: window.height },
-          (_, row) => clamp(top + row, 0, plane.height - 1) - startRows[stripIndex]!,
+          (_, row) => mirrorIndex(top + row, plane.height) - startRows[stripIndex]!,
         ),
       );
       value = this.addNode('Gather', [value, this.addRowIndices(rowIndices)], { axis: 2 });
     }
 
-    const right = window.left + window.width;
-    if (right < plane.width) value = this.addSlice(value, 3, 0, right);
-    if (window.left === 0 && right <= plane.width) return value;
-    const pads = [0, 0, 0, Math.abs(window.left), 0, 0, 0, Math.max(0, right - plane.width)];
-    return this.addNode('Pad', [value, this.addIntegers(pads)], { mode: 'edge' });
+    return this.addColumnWindow(value, plane.width, window.left, window.left + window.width);
   }
 
   /** Adds a constant that has one of `values` in each strip. */
@@ -84,6 +83,20 @@ export class StripGraphBuilder extends GraphBuilder {
     };
   }
 
+  /** Gathers only the columns outside the plane, because gathering columns is slow on the CPU. */
+  private addColumnWindow(value: Value, planeWidth: number, left: number, right: number): Value {
+    const addMirroredColumns = (start: number, end: number) => {
+      const indices = Array.from({ length: end - start }, (_, index) =>
+        mirrorIndex(start + index, planeWidth),
+      );
+      return this.addNode('Gather', [value, this.addIntegers(indices)], { axis: 3 });
+    };
+    const parts = [right < planeWidth ? this.addSlice(value, 3, 0, right) : value];
+    if (left < 0) parts.unshift(addMirroredColumns(left, 0));
+    if (right > planeWidth) parts.push(addMirroredColumns(planeWidth, right));
+    return parts.length === 1 ? parts[0]! : this.addNode('Concat', parts, { axis: 3 });
+  }
+
   /** Equal windows share a table, because a shader can bind only a few buffers. */
   private addRowIndices(rowIndices: Int32Array[]): Value {
     const key = rowIndices.join(';');
@@ -91,6 +104,21 @@ export class StripGraphBuilder extends GraphBuilder {
     this.rowIndexTables.set(key, table);
     return table;
   }
+}
+
+/** The same window in a plane that has `factor` times the resolution. */
+export function scaleWindow({ left, tops, width, height }: StripWindow, factor: number): StripWindow {
+  return {
+    left: left * factor,
+    tops: tops.map((top) => top * factor),
+    width: width * factor,
+    height: height * factor,
+  };
+}
+
+function mirrorIndex(index: number, length: number): number {
+  const phase = (index < 0 ? -1 - index : index) % (2 * length);
+  return Math.min(phase, 2 * length - 1 - phase);
 }
 
 function getTableType(data: Int32Array | Float32Array) {

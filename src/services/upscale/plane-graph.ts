@@ -1,12 +1,22 @@
 import type { Size } from '../../domain/geometry';
 import type { Value } from '../../domain/graph/graph-builder';
-import type { StripGraphBuilder } from '../tiling/strip-graph-builder';
+import type { StripGraphBuilder, StripWindow } from '../tiling/strip-graph-builder';
 import type { StripConstraints, StripPlan } from '../tiling/strips';
 import { createResamplingFilter, type AxisMapping, type Kernel } from './resampling-filter';
 import { addHorizontalResampling, addVerticalResampling } from './resampling-graph';
-import type { UpscaleNetwork } from './upscale-network';
 
-/** How to resize luma or chroma: through `network`, if there is one, then through `kernel` to `outputSize`. */
+/** Enlarges a plane by a whole factor. */
+export interface Enlarger {
+  factor: number;
+  /** Input pixels that it consumes on each side. */
+  radius: number;
+  /** Elements per input pixel in its largest tensor. */
+  channelCount: number;
+  /** `plane` holds the samples of `window`. */
+  addToGraph(builder: StripGraphBuilder, plane: Value, window: StripWindow): Value;
+}
+
+/** How to resize luma or chroma: through `enlarger`, if there is one, then through `kernel` to `outputSize`. */
 export interface PlaneResize {
   channelCount: number;
   inputSize: Size;
@@ -14,29 +24,29 @@ export interface PlaneResize {
   horizontal: AxisMapping;
   vertical: AxisMapping;
   kernel: Kernel;
-  network?: UpscaleNetwork;
+  enlarger?: Enlarger;
 }
 
-const NO_NETWORK: UpscaleNetwork = { factor: 1, radius: 0, channelCount: 1, addToGraph: (_, plane) => plane };
+const NO_ENLARGER: Enlarger = { factor: 1, radius: 0, channelCount: 1, addToGraph: (_, plane) => plane };
 
 /** Constraints on strips of the output plane. */
 export function getStripConstraints(resize: PlaneResize): StripConstraints {
-  const { channelCount, inputSize, outputSize, vertical, kernel, network = NO_NETWORK } = resize;
-  const networkSamplesPerRow = network.channelCount * inputSize.width * vertical.step;
+  const { channelCount, inputSize, outputSize, vertical, kernel, enlarger = NO_ENLARGER } = resize;
+  const enlargerSamplesPerRow = enlarger.channelCount * inputSize.width * vertical.step;
   return {
     rowCount: outputSize.height,
     // At a whole scale, a strip then starts on an input row and needs no resampling.
-    alignment: network.factor,
-    overlap: (network.radius + kernel.radius) / vertical.step,
+    alignment: enlarger.factor,
+    overlap: (enlarger.radius + kernel.radius) / vertical.step,
     bytesPerRow:
-      Float32Array.BYTES_PER_ELEMENT * channelCount * Math.max(networkSamplesPerRow, outputSize.width),
+      Float32Array.BYTES_PER_ELEMENT * Math.max(enlargerSamplesPerRow, channelCount * outputSize.width),
   };
 }
 
 /** Adds the input `plane`, and returns one strip of the resized plane. */
 export function addResizedStrip(builder: StripGraphBuilder, resize: PlaneResize, plan: StripPlan): Value {
-  const { channelCount, inputSize, outputSize, network = NO_NETWORK } = resize;
-  const { factor, radius } = network;
+  const { channelCount, inputSize, outputSize, enlarger = NO_ENLARGER } = resize;
+  const { factor, radius } = enlarger;
   const createFilter = ({ step, siting }: AxisMapping, length: number) =>
     createResamplingFilter(resize.kernel, { step: step * factor, siting }, length);
 
@@ -59,13 +69,14 @@ export function addResizedStrip(builder: StripGraphBuilder, resize: PlaneResize,
   });
   const inputRowCount = Math.max(...strips.map((strip) => strip.inputRowCount));
 
-  const window = builder.addWindow('plane', channelCount, inputSize, {
+  const window = {
     left: -radius,
     tops: strips.map(({ inputTop }) => inputTop - radius),
     width: inputSize.width + 2 * radius,
     height: inputRowCount + 2 * radius,
-  });
-  const enlarged = network.addToGraph(builder, window);
+  };
+  const plane = builder.addWindow('plane', channelCount, inputSize, window);
+  const enlarged = enlarger.addToGraph(builder, plane, window);
   const horizontalFilter = createFilter(resize.horizontal, outputSize.width);
   const widened = addHorizontalResampling(builder, enlarged, inputSize.width * factor, horizontalFilter);
   const verticalFilters = strips.map(({ filter }) => filter);

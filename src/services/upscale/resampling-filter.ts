@@ -20,16 +20,16 @@ export interface AxisMapping {
 
 export const LANCZOS_3: Kernel = {
   radius: 3,
-  evaluate: (distance) => sinc(distance) * sinc(distance / 3),
+  evaluate: (distance) => (distance < 3 ? sinc(distance) * sinc(distance / 3) : 0),
 };
 
 /** Rings less than Lanczos. */
 export const CATMULL_ROM: Kernel = {
   radius: 2,
-  evaluate: (distance) =>
-    distance < 1
-      ? (1.5 * distance - 2.5) * distance ** 2 + 1
-      : ((-0.5 * distance + 2.5) * distance - 4) * distance + 2,
+  evaluate(distance) {
+    if (distance < 1) return (1.5 * distance - 2.5) * distance ** 2 + 1;
+    return distance < 2 ? ((-0.5 * distance + 2.5) * distance - 4) * distance + 2 : 0;
+  },
 };
 
 /** Computes each output's weights at its exact phase. A reduction widens the kernel to prevent aliasing. */
@@ -47,10 +47,9 @@ export function createResamplingFilter(
   const centers = indices.map((index) => (index + siting) * step - siting);
   const starts = centers.map((center) => Math.floor(center - support) + 1);
   const weights = centers.map((center, index) => {
-    const taps = Array.from({ length: tapCount }, (_, tap) => {
-      const distance = Math.abs(starts[index]! + tap - center) / kernelScale;
-      return distance < kernel.radius ? kernel.evaluate(distance) : 0;
-    });
+    const taps = Array.from({ length: tapCount }, (_, tap) =>
+      kernel.evaluate(Math.abs(starts[index]! + tap - center) / kernelScale),
+    );
     const total = taps.reduce((sum, weight) => sum + weight);
     return taps.map((weight) => weight / total);
   });

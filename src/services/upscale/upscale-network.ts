@@ -1,16 +1,6 @@
-import type { GraphBuilder, Value } from '../../domain/graph/graph-builder';
 import type { StageContext } from '../pipeline/stage';
 import { readModelInteger } from '../tiling/model-metadata';
-
-/** Enlarges a plane by a whole factor. */
-export interface UpscaleNetwork {
-  factor: number;
-  /** Input pixels that the network consumes on each side. */
-  radius: number;
-  /** Channels of the widest layer. */
-  channelCount: number;
-  addToGraph(builder: GraphBuilder, plane: Value): Value;
-}
+import type { Enlarger } from './plane-graph';
 
 /** Each model is trained for one scale, and serves the scales nearest to it. */
 const MODEL_SCALES = [
@@ -23,7 +13,7 @@ const MODEL_SCALES = [
 export async function loadUpscaleNetwork(
   { loadModel, accuracy }: Pick<StageContext, 'loadModel' | 'accuracy'>,
   scale: number,
-): Promise<UpscaleNetwork> {
+): Promise<Enlarger> {
   const { name } = MODEL_SCALES.find(({ maxScale }) => scale <= maxScale)!;
   const model = await loadModel(`upscale-${accuracy}-${name}`);
   const factor = readModelInteger(model, 'factor');

@@ -107,6 +107,17 @@ describe('picture quality', () => {
   );
 });
 
+describe('chroma', () => {
+  it('follows luma edges without bleeding', async () => {
+    const expected = renderPicture(drawShapes, scaleSize(SIZE, 2));
+    const source = renderPicture(drawShapes, SIZE);
+    const guided = comparePictures(await upscalePicture(source, expected), expected).chroma;
+    source.planes[0].fill(128);
+    const unguided = comparePictures(await upscalePicture(source, expected), expected).chroma;
+    expect(guided).toBeGreaterThan(unguided + 6);
+  });
+});
+
 describe('geometry', () => {
   it.each([
     ...[1.1, 1.5, 1.9, 2, 2.2, 2.7, 3.3, 4].map((scale) => scaleSize(ODD_SIZE, scale)),

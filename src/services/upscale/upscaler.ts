@@ -6,15 +6,14 @@ import { addChromaPlanes, addQuantize } from '../frames/quantize';
 import type { StageContext, Upscaler, UpscalerOptions } from '../pipeline/stage';
 import { StripGraphBuilder } from '../tiling/strip-graph-builder';
 import { planStrips, trimStrip, type TilingOptions } from '../tiling/strips';
+import { CHROMA_SITING, createGuidedChromaEnlarger } from './guided-chroma';
 import { addResizedStrip, getStripConstraints, type PlaneResize } from './plane-graph';
 import { CATMULL_ROM, LANCZOS_3 } from './resampling-filter';
 import { loadUpscaleNetwork } from './upscale-network';
 
 const CENTERED = 0.5;
-/** By default, H.264 and HEVC place a chroma sample on the left one of its two luma columns. */
-const LEFT_SITED = 0.25;
 
-/** Resizes pictures of `context.size` to any output size: luma through a network, chroma by resampling. */
+/** Resizes pictures of `context.size` to any output size: luma through a network, chroma guided by luma. */
 export async function createUpscaler(
   context: StageContext,
   { outputSize, pixelFormat, ...tiling }: UpscalerOptions & TilingOptions,
@@ -31,15 +30,16 @@ export async function createUpscaler(
     horizontal: { step: horizontalStep, siting: CENTERED },
     vertical: { step: verticalStep, siting: CENTERED },
     kernel: LANCZOS_3,
-    network: scale > 1 ? await loadUpscaleNetwork(context, scale) : undefined,
+    enlarger: scale > 1 ? await loadUpscaleNetwork(context, scale) : undefined,
   };
   const chromaResize: PlaneResize = {
     channelCount: 2,
     inputSize: getChromaSize(size),
     outputSize: getChromaSize(outputSize),
-    horizontal: { step: horizontalStep, siting: LEFT_SITED },
-    vertical: { step: verticalStep, siting: CENTERED },
+    horizontal: { step: horizontalStep, siting: CHROMA_SITING.horizontal },
+    vertical: { step: verticalStep, siting: CHROMA_SITING.vertical },
     kernel: CATMULL_ROM,
+    enlarger: scale > 1 ? createGuidedChromaEnlarger(size) : undefined,
   };
   const [resizeLuma, resizeChroma] = await Promise.all([
     createPlaneResizer(session, lumaResize, tiling, (builder, strip) => [
@@ -53,8 +53,8 @@ export async function createUpscaler(
   return {
     upscale({ luma, chroma }, { data, planes }) {
       const requests = [
-        ...resizeLuma(luma, data, planes.slice(0, 1)),
-        ...resizeChroma(chroma, data, planes.slice(1)),
+        ...resizeLuma({ plane: luma }, data, planes.slice(0, 1)),
+        ...resizeChroma({ plane: chroma, guide: luma }, data, planes.slice(1)),
       ];
       const downloaded = session.download(requests);
       for (const { tensor } of requests) tensor.release();
@@ -68,8 +68,12 @@ function getSamplingStep(inputLength: number, outputLength: number): number {
   return inputLength - 1 === outputLength ? 1 : inputLength / outputLength;
 }
 
-/** Enqueues every strip of `plane`, and returns where in `data` each result belongs. */
-type PlaneResizer = (plane: Tensor, data: Uint8Array, layouts: PlaneLayout[]) => DownloadRequest[];
+/** Enqueues every strip of a plane, and returns where in `data` each result belongs. */
+type PlaneResizer = (
+  inputs: Record<string, Tensor>,
+  data: Uint8Array,
+  layouts: PlaneLayout[],
+) => DownloadRequest[];
 
 async function createPlaneResizer(
   session: ComputeSession,
@@ -84,9 +88,9 @@ async function createPlaneResizer(
   const outputs = Object.fromEntries(encoderPlanes.map((value, index) => [`output${index}`, value]));
   const runStrip = await builder.compile(session, 'upscale-strip', outputs);
 
-  return (plane, data, layouts) =>
+  return (inputs, data, layouts) =>
     plan.startRows.flatMap((startRow, stripIndex) => {
-      const results = runStrip({ plane }, stripIndex);
+      const results = runStrip(inputs, stripIndex);
       return layouts.map(({ offset, stride }, index) => {
         const tensor = trimStrip(session, plan, stripIndex, results[`output${index}`]!);
         const start = offset + startRow * stride;
