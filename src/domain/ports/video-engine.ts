@@ -49,7 +49,7 @@ export interface MotionPreview {
 
 /**
  * Every method rejects with an AppError. `renderPreview`, `renderComparison`, `renderMotionPreview` and
- * `estimateDuration` share one slot: a new call, or `start`, rejects the one in flight as `cancelled`.
+ * `estimateFrameTime` share one slot: a new call, or `start`, rejects the one in flight as `cancelled`.
  */
 export interface VideoEngine {
   capabilities(): Promise<DeviceCapability>;
@@ -66,8 +66,8 @@ export interface VideoEngine {
   ): Promise<Preview>;
   /** Writes 2 s around `frameMs` to two files whose paths start with `request.outputBasePath`. */
   renderMotionPreview(request: ExportRequest, frameMs: number): Promise<MotionPreview>;
-  /** Times the pipeline on a part of the clip at `frameMs`, and returns the expected export time in ms. */
-  estimateDuration(request: ExportRequest, frameMs: number): Promise<number>;
+  /** Milliseconds per output frame, from a short trial export that leaves no file. */
+  estimateFrameTime(request: ExportRequest): Promise<number>;
   cancelPreview(): Promise<void>;
 
   /** Image URIs of unprocessed whole frames, with a long edge of at most `maxEdge`. */

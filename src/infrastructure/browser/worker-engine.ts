@@ -47,7 +47,7 @@ export function connectToEngine(worker: Worker): VideoEngine {
     renderPreview: forwardMethod('renderPreview'),
     renderComparison: forwardMethod('renderComparison'),
     renderMotionPreview: forwardMethod('renderMotionPreview'),
-    estimateDuration: forwardMethod('estimateDuration'),
+    estimateFrameTime: forwardMethod('estimateFrameTime'),
     cancelPreview: forwardMethod('cancelPreview'),
     renderStills: forwardMethod('renderStills'),
     saveThumbnail: forwardMethod('saveThumbnail'),

@@ -1,5 +1,6 @@
 import type { NormalizedRect } from '../../domain/geometry';
 import { AppError } from '../../domain/errors';
+import { estimateFrameCount } from '../../domain/estimates';
 import type { EnhanceRequest, Preview } from '../../domain/ports/video-engine';
 import { DIRECTORIES } from '../../domain/storage-paths';
 import type { ServiceContext } from './context';
@@ -82,7 +83,8 @@ export function createPreviewService({ engine, records, files, device }: Service
 
     async estimateDuration(jobId) {
       const { request, lockName } = await createTemporaryRequest(jobId);
-      return runLocked(device, lockName, () => engine.estimateDuration(request, getPreviewFrameMs(jobId)));
+      const frameTimeMs = await runLocked(device, lockName, () => engine.estimateFrameTime(request));
+      return Math.round(frameTimeMs * estimateFrameCount(records.get(jobId).source, request.settings));
     },
 
     cancelPreview: () => engine.cancelPreview(),

@@ -2,18 +2,18 @@ import { AppError } from '../../domain/errors';
 import { planExport } from '../../domain/export-plan';
 import type { FrameTiming } from '../../domain/frame';
 import { clamp, rotateSize } from '../../domain/geometry';
-import type { ExportProgress, ExportRequest, ExportResult } from '../../domain/ports/video-engine';
+import type { ExportProgress, ExportRequest } from '../../domain/ports/video-engine';
 import { toTimeRange } from '../../domain/trim';
 import { getCodedSize } from '../../domain/video';
 import { readInput, type EngineTask } from '../pipeline/engine-task';
-import { writeVideo } from '../pipeline/write-video';
+import { writeVideo, type WrittenVideo } from '../pipeline/write-video';
 import { createThermalThrottle } from './thermal-throttle';
 
 export function exportVideo(
   task: EngineTask,
   { sourceUri, settings, outputBasePath }: ExportRequest,
   onProgress: (progress: ExportProgress) => void,
-): Promise<ExportResult> {
+): Promise<WrittenVideo> {
   return readInput(task.media, sourceUri, async (input) => {
     const { info } = input;
     const plan = planExport(info, settings, task.capability);
@@ -41,7 +41,7 @@ export function exportVideo(
       await applyThrottle(thermal);
     }
 
-    const { outputUri, bytes } = await writeVideo(task, input, {
+    return writeVideo(task, input, {
       basePath: outputBasePath,
       range,
       frames: input.readFrames(range),
@@ -52,6 +52,5 @@ export function exportVideo(
       keepMetadata: settings.keepMetadata,
       onFrameWritten: reportFrame,
     });
-    return { outputUri, bytes };
   });
 }

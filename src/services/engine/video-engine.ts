@@ -2,7 +2,6 @@ import type { DeviceCapability } from '../../domain/capability';
 import { AppError } from '../../domain/errors';
 import type { EngineAdapters } from '../../domain/ports/engine-adapters';
 import type { VideoEngine } from '../../domain/ports/video-engine';
-import { getTrimDurationMs } from '../../domain/trim';
 import { readInput, runTask, type EngineTask } from '../pipeline/engine-task';
 import { renderComparison } from '../preview/comparison';
 import { FrameWindowCache } from '../preview/frame-window';
@@ -12,14 +11,14 @@ import { renderStills, saveThumbnail } from '../preview/stills';
 import { createSerialQueue } from '../serial-queue';
 import { detectCapability } from './detect-capability';
 import { exportVideo } from './export-video';
-import { measureSpeed } from './measure-speed';
+import { measureFrameTime } from './measure-frame-time';
 
 type Operation<Result> = (task: EngineTask) => Promise<Result>;
 
 /** The engine that phones and browsers share. */
 export function createVideoEngine(adapters: EngineAdapters): VideoEngine {
   const frameWindows = new FrameWindowCache();
-  const measuredSpeeds = new Map<string, number>();
+  const frameTimes = new Map<string, number>();
   // A phone has few hardware decoder instances, so stills take turns.
   const enqueueStill = createSerialQueue();
   let capability: Promise<DeviceCapability> | undefined;
@@ -53,13 +52,13 @@ export function createVideoEngine(adapters: EngineAdapters): VideoEngine {
       ),
     renderMotionPreview: (request, frameMs) =>
       runInPreviewSlot((task) => renderMotionPreview(task, request, frameMs)),
-    async estimateDuration(request, frameMs) {
+    async estimateFrameTime(request) {
       const { scale, targetFps, denoise, accuracy } = request.settings;
       const key = [request.sourceUri, scale, targetFps, denoise, accuracy].join();
-      const speed =
-        measuredSpeeds.get(key) ?? (await runInPreviewSlot((task) => measureSpeed(task, request, frameMs)));
-      measuredSpeeds.set(key, speed);
-      return Math.round(speed * getTrimDurationMs(request.settings));
+      const frameTimeMs =
+        frameTimes.get(key) ?? (await runInPreviewSlot((task) => measureFrameTime(task, request)));
+      frameTimes.set(key, frameTimeMs);
+      return frameTimeMs;
     },
     cancelPreview: async () => previewController?.abort(),
 
@@ -77,7 +76,11 @@ export function createVideoEngine(adapters: EngineAdapters): VideoEngine {
       frameWindows.clear();
       exportController = new AbortController();
       try {
-        return await runOperation((task) => exportVideo(task, request, onProgress), exportController);
+        const { outputUri, bytes } = await runOperation(
+          (task) => exportVideo(task, request, onProgress),
+          exportController,
+        );
+        return { outputUri, bytes };
       } finally {
         exportController = undefined;
       }
