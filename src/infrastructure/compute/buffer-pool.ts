@@ -4,6 +4,8 @@ export interface BufferAllocator<Buffer> {
   free?(buffer: Buffer): void;
 }
 
+export type BufferProvider<Buffer> = Pick<BufferPool<Buffer>, 'acquire' | 'release'>;
+
 /** Recycles buffers, so that a steady stream of frames allocates nothing. */
 export class BufferPool<Buffer> {
   /** Least recently released first. */

@@ -1,6 +1,6 @@
 import type { Shape, TensorType } from '../../domain/graph/graph';
 import type { Tensor } from '../../domain/ports/compute';
-import type { BufferPool } from './buffer-pool';
+import type { BufferProvider } from './buffer-pool';
 import { getByteLength, type TensorLayout } from './tensor-layout';
 
 /** A tensor that returns its buffer to a pool on its last release. A new tensor has one reference. */
@@ -12,7 +12,7 @@ export class PooledTensor<Buffer> implements Tensor {
 
   constructor(
     { type, shape }: TensorLayout,
-    private readonly pool: BufferPool<Buffer>,
+    private readonly pool: BufferProvider<Buffer>,
   ) {
     this.type = type;
     this.shape = shape;

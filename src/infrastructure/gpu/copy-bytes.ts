@@ -40,7 +40,7 @@ export function copyBytes(resources: SessionResources, copy: BufferCopy): void {
   const pipeline = pipelines.get(context) ?? createPipeline(context.device);
   pipelines.set(context, pipeline);
   const uniform = memory.uniforms.acquire(range.byteLength);
-  memory.enqueueWrite(uniform, range);
+  memory.writeBuffer(uniform, range);
   const entries = [uniform, copy.source, copy.target].map((buffer, binding) => ({
     binding,
     resource: { buffer },

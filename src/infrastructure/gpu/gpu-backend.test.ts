@@ -76,8 +76,8 @@ test('allocates no buffer after the first frame', async () => {
   async function processFrame() {
     const input0 = session.upload(new Float32Array(42), 'float32', SHAPE);
     const { output0 } = program.run({ input0 });
-    await downloadFloats(session, output0);
     input0.release();
+    await downloadFloats(session, output0);
     output0.release();
   }
   await processFrame();

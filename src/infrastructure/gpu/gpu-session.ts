@@ -41,8 +41,8 @@ export class GpuSession implements ComputeSession {
 
   upload(data: ArrayBufferView, type: TensorType, shape: Shape): Tensor {
     validateUpload(data, { type, shape });
-    const tensor = this.createTensor({ type, shape });
-    if (!this.operations.isAborted) this.resources.memory.enqueueWrite(getBuffer(tensor), data);
+    const tensor = new PooledTensor({ type, shape }, this.resources.memory.uploads);
+    if (!this.operations.isAborted) this.resources.memory.writeBuffer(getBuffer(tensor), data);
     return tensor;
   }
 

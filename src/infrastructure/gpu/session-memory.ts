@@ -1,6 +1,6 @@
-import { BufferPool } from '../compute/buffer-pool';
+import { BufferPool, type BufferProvider } from '../compute/buffer-pool';
 import { viewBytes } from '../compute/tensor-layout';
-import { alignUp, BUFFER_USAGES, WORD_BYTES } from './buffer-usage';
+import { BUFFER_USAGES, WORD_BYTES } from './buffer-usage';
 import type { CommandQueue } from './command-queue';
 import type { DeviceContext } from './device-context';
 
@@ -9,9 +9,9 @@ type Usage = keyof typeof BUFFER_USAGES;
 /** Owns every GPU buffer of one session. */
 export class SessionMemory {
   readonly tensors = this.createPool('tensor', 'storage');
-  readonly uniforms = this.createPool('uniform', 'uniform');
+  readonly uploads = this.createWritablePool('upload', 'storage');
+  readonly uniforms = this.createWritablePool('uniform', 'uniform');
   readonly readbacks = this.createPool('readback', 'readback');
-  private readonly uploads = this.createPool('upload', 'storage');
   private readonly slotBuffers: GPUBuffer[] = [];
   private readonly bufferIds = new Map<GPUBuffer, number>();
   private readonly constants = new Map<ArrayBufferView, GPUBuffer>();
@@ -21,14 +21,17 @@ export class SessionMemory {
     private readonly queue: CommandQueue,
   ) {}
 
-  /** Goes through a staging buffer: a direct write would overtake commands that use a recycled `target`. */
-  enqueueWrite(target: GPUBuffer, data: ArrayBufferView): void {
-    const byteLength = alignUp(data.byteLength, WORD_BYTES);
-    if (byteLength === 0) return;
-    const source = this.uploads.acquire(byteLength);
-    writeBytes(this.context.device.queue, source, data);
-    this.queue.addCopy({ source, sourceOffset: 0, target, targetOffset: 0, byteLength });
-    void this.queue.flush().then(() => this.uploads.release(source));
+  /** Writes `data`, of any length, to the start of a buffer from `uploads` or `uniforms`. */
+  writeBuffer(buffer: GPUBuffer, data: ArrayBufferView): void {
+    const { queue } = this.context.device;
+    const bytes = viewBytes(data);
+    const alignedLength = bytes.length - (bytes.length % WORD_BYTES);
+    if (alignedLength > 0) queue.writeBuffer(buffer, 0, bytes.buffer, bytes.byteOffset, alignedLength);
+    if (alignedLength < bytes.length) {
+      const lastWord = new Uint8Array(WORD_BYTES);
+      lastWord.set(bytes.subarray(alignedLength));
+      queue.writeBuffer(buffer, alignedLength, lastWord);
+    }
   }
 
   /** Uploads `data` once for the session. */
@@ -36,7 +39,7 @@ export class SessionMemory {
     let buffer = this.constants.get(data);
     if (!buffer) {
       buffer = this.createBuffer(label, usage, data.byteLength);
-      writeBytes(this.context.device.queue, buffer, data);
+      this.writeBuffer(buffer, data);
       this.constants.set(data, buffer);
     }
     return buffer;
@@ -73,24 +76,21 @@ export class SessionMemory {
     });
   }
 
+  /** A write overtakes unsubmitted commands, so these buffers are recycled only after their readers' submission. */
+  private createWritablePool(label: string, usage: Usage): BufferProvider<GPUBuffer> {
+    const pool = this.createPool(label, usage);
+    return {
+      acquire: (byteLength) => pool.acquire(byteLength),
+      release: (buffer) => void this.queue.flush().then(() => pool.release(buffer)),
+    };
+  }
+
   private createBuffer(label: string, usage: Usage, size: number): GPUBuffer {
     const { result: buffer } = this.context.captureErrors('out-of-memory', () =>
       this.context.device.createBuffer({ label, size, usage: BUFFER_USAGES[usage] }),
     );
     this.bufferIds.set(buffer, this.bufferIds.size);
     return buffer;
-  }
-}
-
-/** Writes `data`, of any length, to the start of `buffer`. */
-function writeBytes(queue: GPUQueue, buffer: GPUBuffer, data: ArrayBufferView): void {
-  const bytes = viewBytes(data);
-  const alignedLength = bytes.length - (bytes.length % WORD_BYTES);
-  if (alignedLength > 0) queue.writeBuffer(buffer, 0, bytes.buffer, bytes.byteOffset, alignedLength);
-  if (alignedLength < bytes.length) {
-    const lastWord = new Uint8Array(WORD_BYTES);
-    lastWord.set(bytes.subarray(alignedLength));
-    queue.writeBuffer(buffer, alignedLength, lastWord);
   }
 }
 
