@@ -56,7 +56,7 @@ export function createScriptedEngine(files: FileStore, script: EngineScript = {}
       await copyAsset(sample, files, path);
       return { originalUri: path, smoothUri: path, durationMs: SAMPLE_INFO.durationMs };
     },
-    estimateDuration: async () => tickCount * TICK_MS,
+    estimateFrameTime: async ({ settings }) => (tickCount * TICK_MS) / estimateFrameCount(info, settings),
     cancelPreview: async () => {},
     renderStills: async (_uri, timesMs) => timesMs.map(() => Asset.fromModule(poster).uri),
     saveThumbnail: async (_uri, thumbnailUri) => void (await copyAsset(poster, files, thumbnailUri)),

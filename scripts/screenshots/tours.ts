@@ -24,7 +24,7 @@ export const TOURS: Record<string, Tour> = {
     await app.pressButton('Trim');
     await app.getSlider('Start').press('PageUp');
     await app.getSlider('End').press('PageDown');
-    await app.page.getByTestId('filmstrip').locator('img').first().waitFor();
+    await app.page.getByTestId('still').first().waitFor();
     await capture('trim');
   },
 

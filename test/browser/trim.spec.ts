@@ -7,7 +7,7 @@ test.beforeEach(async ({ app }) => {
 });
 
 test('the filmstrip shows frames of the clip', async ({ page }) => {
-  await expect(page.getByTestId('filmstrip').locator('img').last()).toHaveJSProperty('naturalWidth', 160);
+  await expect(page.getByTestId('still').locator('img').last()).toHaveJSProperty('naturalWidth', 160);
 });
 
 test('a handle stops 1 s short of the other', async ({ app }) => {

@@ -1,9 +1,10 @@
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import type { Message } from '../text/messages';
 import { radii, spacing } from '../theme';
 import { Button } from './buttons';
 import { useShowError } from './error-toast';
+import { Overlay } from './overlay';
 import { Text } from './text';
 
 interface ConfirmDialogProps extends Message {
@@ -24,14 +25,7 @@ export function ConfirmDialog({ title, detail, confirmLabel, onConfirm, onClose 
 
   // Paper's Dialog alone neither traps keyboard focus nor closes on Escape.
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay title={title} onClose={onClose}>
       <Dialog visible onDismiss={onClose} style={styles.dialog}>
         <Dialog.Content style={styles.content}>
           <Text variant="heading" role="heading" constrained>
@@ -46,7 +40,7 @@ export function ConfirmDialog({ title, detail, confirmLabel, onConfirm, onClose 
           </View>
         </Dialog.Content>
       </Dialog>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -1,22 +1,17 @@
-import { useEffect, type ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWindowLayout } from '../hooks/use-layout';
 import { colors, radii, spacing } from '../theme';
 import { IconButton } from './buttons';
+import { Overlay, type OverlayProps } from './overlay';
 import { Text } from './text';
 
 const ENTRY_OFFSET = 48;
 
-interface SheetProps {
-  title: string;
-  onClose(): void;
-  children: ReactNode;
-}
-
 /** A modal panel at the bottom of a phone, or in the middle of a wide window. Open for as long as it is rendered. */
-export function Sheet({ title, onClose, children }: SheetProps) {
+export function Sheet({ title, onClose, children }: OverlayProps) {
   const { isSideBySide } = useWindowLayout();
   const insets = useSafeAreaInsets();
   const offset = useSharedValue(ENTRY_OFFSET);
@@ -24,14 +19,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   useEffect(() => offset.set(withTiming(0, { duration: 180 })), [offset]);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay title={title} onClose={onClose}>
       <View style={[styles.scrim, isSideBySide && styles.centered]}>
         <Animated.View
           onAccessibilityEscape={onClose}
@@ -47,7 +35,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
         </Animated.View>
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

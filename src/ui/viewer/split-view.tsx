@@ -2,8 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import Svg, { Circle, Path } from 'react-native-svg';
+import Svg, { Circle } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
+import { RoundedStroke } from '../components/rounded-stroke';
 import { getAdjustableProps } from '../platform/adjustable';
 import { colors, radii, TOUCH_TARGET } from '../theme';
 
@@ -59,14 +60,7 @@ export function SplitView({ width, left, right, children }: SplitViewProps) {
             <View>
               <Svg width={40} height={40}>
                 <Circle cx={20} cy={20} r={19} fill={colors.ground} stroke={colors.text} strokeWidth={2} />
-                <Path
-                  d="M16 15l-5 5l5 5M24 15l5 5l-5 5"
-                  fill="none"
-                  stroke={colors.text}
-                  strokeWidth={2}
-                  strokeLinecap="round"
-                  strokeLinejoin="round"
-                />
+                <RoundedStroke d="M16 15l-5 5l5 5M24 15l5 5l-5 5" stroke={colors.text} />
               </Svg>
             </View>
           </View>

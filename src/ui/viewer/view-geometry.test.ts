@@ -49,5 +49,9 @@ test('the close-up gives each pixel of a large source two points', () => {
 });
 
 test('the close-up of a small source covers the stage', () => {
-  expect(getCloseUpZoom({ width: 100, height: 50 }, stage)).toBe(2);
+  expect(getCloseUpZoom({ width: 250, height: 125 }, stage)).toBe(2);
+});
+
+test('the close-up of a tiny source stops short of covering the stage', () => {
+  expect(getCloseUpZoom({ width: 100, height: 50 }, stage)).toBe(1.5);
 });

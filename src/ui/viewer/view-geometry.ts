@@ -1,5 +1,5 @@
 // These functions also run on the UI thread, where a worklet can call only the worklets defined above it.
-import type { NormalizedRect, Rect, Size } from '../../domain/geometry';
+import { clamp, type NormalizedRect, type Rect, type Size } from '../../domain/geometry';
 
 export interface Point {
   x: number;
@@ -24,6 +24,8 @@ export const WHOLE_PICTURE: Camera = { x: 0.5, y: 0.5, zoom: 1 };
 
 /** At this magnification the eye resolves single source pixels on a phone, so added detail is visible. */
 const CLOSE_UP_POINTS_PER_PIXEL = 2;
+/** Beyond this, even a 4x output looks blurred. */
+const MAX_COVER_POINTS_PER_PIXEL = 4;
 const MIN_CLOSE_UP_ZOOM = 1.5;
 
 export function fitSize(picture: Size, stage: Size): Size {
@@ -35,7 +37,13 @@ export function fitSize(picture: Size, stage: Size): Size {
 export function getCloseUpZoom(source: Size, stage: Size): number {
   const fitted = fitSize(source, stage);
   const coverZoom = Math.max(stage.width / fitted.width, stage.height / fitted.height);
-  return Math.max(MIN_CLOSE_UP_ZOOM, coverZoom, (source.width * CLOSE_UP_POINTS_PER_PIXEL) / fitted.width);
+  const fittedPointsPerPixel = fitted.width / source.width;
+  const pointsPerPixel = clamp(
+    coverZoom * fittedPointsPerPixel,
+    CLOSE_UP_POINTS_PER_PIXEL,
+    MAX_COVER_POINTS_PER_PIXEL,
+  );
+  return Math.max(MIN_CLOSE_UP_ZOOM, pointsPerPixel / fittedPointsPerPixel);
 }
 
 function clampCenter(center: number, stageLength: number, pictureLength: number): number {

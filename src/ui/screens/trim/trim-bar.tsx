@@ -5,6 +5,8 @@ import { useSharedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { clamp } from '../../../domain/geometry';
 import type { JobEntry } from '../../../services/app/job-records';
+import { RoundedStroke } from '../../components/rounded-stroke';
+import { Thumbnail } from '../../components/thumbnail';
 import { useMeasuredSize } from '../../hooks/use-layout';
 import { useResource } from '../../hooks/use-resource';
 import { useServices } from '../../hooks/use-services';
@@ -64,10 +66,25 @@ function Filmstrip({ job, source, width }: JobEntry & { width: number }) {
     release: (images) => images.release(),
   });
   return (
-    <View testID="filmstrip" style={styles.strip}>
-      {stills.value?.uris.map((uri, index) => (
-        <Image key={index} source={uri} cachePolicy="none" accessibilityLabel="" style={styles.still} />
-      ))}
+    <View style={styles.strip}>
+      {timesMs.map((_, index) => {
+        const uri = stills.value?.uris[index];
+        return (
+          <View key={index} style={styles.still}>
+            {uri ? (
+              <Image
+                source={uri}
+                cachePolicy="none"
+                accessibilityLabel=""
+                testID="still"
+                style={styles.still}
+              />
+            ) : (
+              <Thumbnail source={source} opacity={0.25} />
+            )}
+          </View>
+        );
+      })}
     </View>
   );
 }
@@ -101,14 +118,7 @@ function TrimHandle({ side, edge, x, overlap, pointsPerMs }: TrimHandleProps) {
         <View style={side === 'end' && styles.mirrored}>
           <Svg width={HANDLE_WIDTH} height={STRIP_HEIGHT}>
             <Path d="M20 0H12A12 12 0 0 0 0 12V52A12 12 0 0 0 12 64H20z" fill={colors.accent} />
-            <Path
-              d="M12 24l-4 8l4 8"
-              fill="none"
-              stroke={colors.onAccent}
-              strokeWidth={2.5}
-              strokeLinecap="round"
-              strokeLinejoin="round"
-            />
+            <RoundedStroke d="M12 24l-4 8l4 8" stroke={colors.onAccent} />
           </Svg>
         </View>
       </View>
