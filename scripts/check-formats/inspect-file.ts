@@ -105,11 +105,13 @@ function inspectFrameTimes(path: string): Pick<FileReport, 'frameTimes' | 'editC
     ({ pos }) => pos === keyPacket?.pos,
   );
   const keyFrameTime = Number(keyPacket?.pts_time);
+  // An edit's pre-roll starts with a key frame, even where the container does not flag it.
+  const hasPreRoll = packets[0]?.flags.includes('D');
   return {
     frameTimes: packets
       .filter(({ flags }) => !flags.includes('D'))
       .map(({ pts_time }) => Number(pts_time))
-      .filter((time) => time >= keyFrameTime)
+      .filter((time) => hasPreRoll || time >= keyFrameTime)
       .sort((first, second) => first - second),
     editCorrection: exactKeyPacket ? Number(exactKeyPacket.pts_time) - keyFrameTime : 0,
   };
