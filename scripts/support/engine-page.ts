@@ -27,7 +27,8 @@ export function runInEnginePage<Result>(
       // A persistent profile keeps the origin private file system on disk rather than in memory.
       chromium.launchPersistentContext(path.join(directory, 'profile'), {
         executablePath: findChromium(),
-        args: [...CHROMIUM_FLAGS, ...chromiumFlags],
+        // An app window has no address bar, whose renderer costs a second of CPU time at start-up.
+        args: [...CHROMIUM_FLAGS, ...chromiumFlags, '--app=data:,'],
       }),
       serveDirectory(siteDirectory),
       buildEngine(siteDirectory, { page: entryPoint }),
