@@ -5,7 +5,7 @@ import { toTimeRange } from '../../domain/trim';
 import type { StoredPath, VideoInfo } from '../../domain/video';
 import { cropFrame, normalizeRect, toPixelRect } from '../frames/crop-frame';
 import { readInput, type EngineTask } from '../pipeline/engine-task';
-import type { FrameWindowCache } from './frame-window';
+import { NO_NEIGHBORS, type FrameWindowCache } from './frame-window';
 import type { PreviewRequest } from './live-preview';
 import { createPreview, type PreviewSide } from './preview-images';
 
@@ -23,7 +23,8 @@ export async function renderComparison(
 ): Promise<Preview> {
   const range = await readInput(task.media, sourceUri, (input) => input.alignRange(toTimeRange(settings)));
   const timeUs = clamp(frameMs * 1000, range.startUs, range.endUs - 1);
-  const source = await frameWindows.read(task, sourceUri, timeUs, SEARCH_NEIGHBORS);
+  const neighbors = settings.targetFps === 'original' ? NO_NEIGHBORS : SEARCH_NEIGHBORS;
+  const source = await frameWindows.read(task, sourceUri, timeUs, neighbors);
 
   /** Time, in the output, of the output frame nearest to `frame`. */
   function getOutputTimeUs(frame: RawFrame): number {

@@ -18,7 +18,7 @@ export interface NeighborCounts {
   after: number;
 }
 
-const NO_NEIGHBORS = { before: 0, after: 0 };
+export const NO_NEIGHBORS = { before: 0, after: 0 };
 /** A comparison needs one window of the source and one of the output. */
 const MAX_CACHED_WINDOWS = 2;
 

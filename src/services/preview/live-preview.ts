@@ -11,7 +11,7 @@ import { DENOISE_CONTEXT_FRAMES } from '../denoise/denoise-stage';
 import { cropFrame, normalizeRect, toPixelRect } from '../frames/crop-frame';
 import type { EngineTask } from '../pipeline/engine-task';
 import { enhanceFrames } from '../pipeline/frame-pipeline';
-import type { FrameWindowCache } from './frame-window';
+import { NO_NEIGHBORS, type FrameWindowCache } from './frame-window';
 import { createPreview } from './preview-images';
 
 export interface PreviewRequest extends EnhanceRequest {
@@ -34,14 +34,15 @@ export async function renderLivePreview(
     task,
     sourceUri,
     frameMs * 1000,
-    DENOISE_CONTEXT_FRAMES,
+    settings.denoise ? DENOISE_CONTEXT_FRAMES : NO_NEIGHBORS,
   );
   const pixelRect = toPixelRect(toCodedRect(cropRect, info), center, CROP_ALIGNMENT, CROP_MARGIN);
   const region = normalizeRect(pixelRect, center);
   const fullSize = rotateSize(computeOutputSize(info, settings, task.capability), info.rotationDeg);
 
-  const neighbors = frames.filter(({ width, height }) => width === center.width && height === center.height);
-  const crops = (settings.denoise ? neighbors : [center]).map((frame) => cropFrame(frame, pixelRect));
+  const crops = frames
+    .filter(({ width, height }) => width === center.width && height === center.height)
+    .map((frame) => cropFrame(frame, pixelRect));
   const size = { width: pixelRect.width, height: pixelRect.height };
   const context = { session: task.session, loadModel: task.loadModel, size, accuracy: settings.accuracy };
   const enhanced = await enhanceFrames(context, crops, {
