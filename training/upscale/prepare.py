@@ -24,6 +24,7 @@ CLEAN_FILTER_PROBABILITIES = (0.7, 0.14, 0.12, 0.04)
 COMPRESSED_FILTER_PROBABILITIES = (0.3, 0.55, 0.08, 0.07)
 CRF_RANGE = (18, 29)
 FRAMES_PER_COMPRESSED_MOSAIC = 2
+OVERLAY_PROBABILITY = 0.12
 
 # Scale: (clean mosaic count, compressed mosaic count).
 MOSAIC_COUNTS = {1.5: (30, 8), 2: (90, 50), 3: (40, 14), 4: (90, 26)}
@@ -38,6 +39,14 @@ VALIDATION_CASES = {
 }
 
 
+def draw_overlays(frames: np.ndarray, rng: np.random.Generator) -> None:
+    """Draws static, pixel-aligned boxes on `frames` [T, H, W], like letterbox bars and captions."""
+    for _ in range(rng.integers(3, 12)):
+        top, left = rng.integers(frames.shape[-1], size=2)
+        height, width = rng.permutation([rng.integers(2, 50), rng.integers(20, 250)])
+        frames[:, top : top + height, left : left + width] = rng.choice([16, 235, rng.integers(16, 236)])
+
+
 def generate_pairs(
     footage: Footage,
     kinds: np.ndarray,
@@ -49,6 +58,9 @@ def generate_pairs(
     """Returns the degraded and the clean tiles of one mosaic whose sources are `kinds`."""
     frame_count = 1 if crf is None else SEQUENCE_LENGTH
     tiles = np.stack([sample_sequence(footage, kind, frame_count, 1, rng)[:, 0] for kind in kinds])
+    for tile in tiles:
+        if rng.random() < OVERLAY_PROBABILITY:
+            draw_overlays(tile, rng)
     clean = join_mosaic(tiles)
     size = round(clean.shape[-1] / scale)
     degraded = scale_luma(clean, size, scale_filter)

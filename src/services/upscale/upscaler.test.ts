@@ -107,6 +107,29 @@ describe('picture quality', () => {
   );
 });
 
+describe('slow pan', () => {
+  /** PSNR between two outputs half an input pixel apart, after undoing that shift. */
+  async function measureStability(
+    upscale: (source: Picture, outputSize: Size) => Picture | Promise<Picture>,
+  ) {
+    const outputSize = scaleSize(SIZE, 2);
+    const renderFrame = async (shift: number) => {
+      const source = renderPicture((x, y) => drawShapes(x - shift / outputSize.width, y), SIZE);
+      const [luma] = (await upscale(source, outputSize)).planes;
+      const visibleSize = { ...outputSize, width: outputSize.width - 8 };
+      return createPicture(visibleSize, (_, column, row) => luma[row * outputSize.width + column + shift]!);
+    };
+    return comparePictures(await renderFrame(0), await renderFrame(1)).luma;
+  }
+
+  it.each(ACCURACIES)('shimmers less than Lanczos at %s accuracy', async (accuracy) => {
+    const stability = await measureStability((source, outputSize) =>
+      upscalePicture(source, outputSize, { accuracy }),
+    );
+    expect(stability).toBeGreaterThan(await measureStability(resizeLumaWithLanczos));
+  });
+});
+
 describe('chroma', () => {
   it('follows luma edges without bleeding', async () => {
     const expected = renderPicture(drawShapes, scaleSize(SIZE, 2));
