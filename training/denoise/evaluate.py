@@ -1,14 +1,12 @@
 """Prints the PSNR of a denoiser checkpoint on the validation sets."""
 
-import argparse
-from pathlib import Path
-
 import numpy as np
 import torch
 
+from training.common.arguments import create_network_parser
 from training.common.layers import crop_border, crop_to_match
 from training.common.metrics import format_scores, measure_psnr
-from training.denoise.network import ARCHITECTURES, load_network
+from training.denoise.network import load_network
 
 # At least the radius of every network, so that all are scored on the same pixels.
 BORDER = 16
@@ -16,10 +14,7 @@ BORDER = 16
 
 @torch.no_grad()
 def main() -> None:
-    parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("dataset_directory", type=Path)
-    parser.add_argument("checkpoint", type=Path)
-    parser.add_argument("--accuracy", choices=ARCHITECTURES, required=True)
+    parser = create_network_parser(__doc__, "dataset_directory", "checkpoint")
     arguments = parser.parse_args()
     network = load_network(arguments.checkpoint, arguments.accuracy)
 

@@ -4,7 +4,6 @@ The model maps the packed frames `current`, `neighbor0`, `neighbor1`, ..., each
 [1, 6, H + 2 * radius, W + 2 * radius] with even sides, to `denoised` [1, 6, H, W].
 """
 
-import argparse
 import functools
 from pathlib import Path
 
@@ -12,9 +11,9 @@ import onnxruntime
 import torch
 from torch import nn
 
+from training.common.arguments import create_network_parser
 from training.common.export import ModelWriter, count_weights
 from training.denoise.network import (
-    ARCHITECTURES,
     CONTEXT_CHANNEL_COUNT,
     CURRENT_FRAME_WEIGHT,
     FEATURE_GAIN,
@@ -108,10 +107,7 @@ def verify_model(network: DenoiseNetwork, path: Path) -> None:
 
 
 def main() -> None:
-    parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("checkpoint", type=Path)
-    parser.add_argument("model", type=Path)
-    parser.add_argument("--accuracy", choices=ARCHITECTURES, required=True)
+    parser = create_network_parser(__doc__, "checkpoint", "model")
     arguments = parser.parse_args()
     network = load_network(arguments.checkpoint, arguments.accuracy)
     export_network(network, arguments.model)

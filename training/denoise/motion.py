@@ -8,11 +8,11 @@ Output:
   flow  [1, 2, H / 4, W / 4]  offset from `current` to `neighbor`, in half-resolution pixels
 """
 
-import argparse
 from pathlib import Path
 
 import torch
 
+from training.common.arguments import create_parser
 from training.common.export import ModelWriter
 
 CELL_SIZE = 4
@@ -97,8 +97,7 @@ def write_motion_model(path: Path) -> None:
 
 
 def main() -> None:
-    parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("model", type=Path)
+    parser = create_parser(__doc__, "model")
     write_motion_model(parser.parse_args().model)
 
 

@@ -4,13 +4,13 @@ Each example is uint8 [6, 6, S, S]: the clean frame, the noisy frame and its nei
 `NEIGHBOR_OFFSETS`, each packed as four luma phases and two chroma planes.
 """
 
-import argparse
 from pathlib import Path
 
 import cv2
 import numpy as np
 import onnxruntime
 
+from training.common.arguments import create_parser
 from training.common.ffmpeg import compress_h264
 from training.common.footage import (
     SOURCE_KINDS,
@@ -165,9 +165,7 @@ def write_validation_sets(footage: Footage, compensator: MotionCompensator, dire
 
 
 def main() -> None:
-    parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("footage_directory", type=Path)
-    parser.add_argument("dataset_directory", type=Path)
+    parser = create_parser(__doc__, "footage_directory", "dataset_directory")
     arguments = parser.parse_args()
     cv2.setNumThreads(0)
     directory = arguments.dataset_directory

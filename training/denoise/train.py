@@ -1,13 +1,12 @@
 """Trains the denoiser of one accuracy level."""
 
-import argparse
-
 import numpy as np
 import torch
 
+from training.common.arguments import create_network_parser
 from training.common.layers import crop_border
 from training.common.trainer import add_training_arguments, compute_log_error, train_network
-from training.denoise.network import ARCHITECTURES, DenoiseNetwork
+from training.denoise.network import DenoiseNetwork
 
 BATCH_SIZE = 10
 PATCH_SIZE = 32
@@ -31,9 +30,8 @@ def sample_patch(examples: np.ndarray, rng: np.random.Generator) -> np.ndarray:
 
 
 def main() -> None:
-    parser = argparse.ArgumentParser(description=__doc__)
+    parser = create_network_parser(__doc__)
     add_training_arguments(parser)
-    parser.add_argument("--accuracy", choices=ARCHITECTURES, required=True)
     arguments = parser.parse_args()
     torch.set_num_threads(1)
 

@@ -1,15 +1,13 @@
 """Prints the gain of an upscaler checkpoint over Lanczos on validation sets."""
 
-import argparse
-from pathlib import Path
-
 import torch
 from torch.nn import functional
 
+from training.common.arguments import create_network_parser
 from training.common.layers import crop_border
 from training.common.metrics import format_scores, measure_psnr
 from training.upscale.dataset import TilePairs, resize_lanczos
-from training.upscale.network import ARCHITECTURES, UpscaleNetwork, load_network
+from training.upscale.network import UpscaleNetwork, load_network
 
 # At least the radius of every network.
 PADDING = 12
@@ -29,11 +27,8 @@ def measure_gains(network: UpscaleNetwork, degraded: torch.Tensor, clean: torch.
 
 
 def main() -> None:
-    parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("dataset_directory", type=Path)
-    parser.add_argument("checkpoint", type=Path)
+    parser = create_network_parser(__doc__, "dataset_directory", "checkpoint")
     parser.add_argument("cases", nargs="+", help="keys of prepare.VALIDATION_CASES")
-    parser.add_argument("--accuracy", choices=ARCHITECTURES, required=True)
     arguments = parser.parse_args()
     network = load_network(arguments.checkpoint, arguments.accuracy)
 

@@ -4,16 +4,15 @@ The model maps `luma` [1, 1, H + 2 * radius, W + 2 * radius] to `phases` [1, fac
 the output pixels of each input pixel in row-major order.
 """
 
-import argparse
 from pathlib import Path
 
 import onnxruntime
 import torch
 from torch.nn import functional
 
+from training.common.arguments import create_network_parser
 from training.common.export import ModelWriter, count_weights
 from training.upscale.network import (
-    ARCHITECTURES,
     FEATURE_GAIN,
     INTERPOLATION_KERNEL_SIZE,
     UpscaleNetwork,
@@ -60,10 +59,7 @@ def verify_model(network: UpscaleNetwork, path: Path) -> None:
 
 
 def main() -> None:
-    parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("checkpoint", type=Path)
-    parser.add_argument("model", type=Path)
-    parser.add_argument("--accuracy", choices=ARCHITECTURES, required=True)
+    parser = create_network_parser(__doc__, "checkpoint", "model")
     arguments = parser.parse_args()
     network = load_network(arguments.checkpoint, arguments.accuracy)
     export_network(network, arguments.model)

@@ -1,11 +1,11 @@
 """Generates pairs of degraded and clean luma tiles for each scale."""
 
-import argparse
 from pathlib import Path
 
 import cv2
 import numpy as np
 
+from training.common.arguments import create_parser
 from training.common.ffmpeg import compress_h264, scale_luma
 from training.common.footage import (
     SEQUENCE_LENGTH,
@@ -102,9 +102,7 @@ def write_validation_sets(footage: Footage, directory: Path) -> None:
 
 
 def main() -> None:
-    parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("footage_directory", type=Path)
-    parser.add_argument("dataset_directory", type=Path)
+    parser = create_parser(__doc__, "footage_directory", "dataset_directory")
     arguments = parser.parse_args()
     cv2.setNumThreads(0)
     arguments.dataset_directory.mkdir(parents=True, exist_ok=True)

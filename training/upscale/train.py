@@ -1,15 +1,15 @@
 """Trains the upscaler of one accuracy level and scale."""
 
-import argparse
 import math
 
 import numpy as np
 import torch
 
+from training.common.arguments import create_network_parser
 from training.common.layers import crop_border, crop_to_match
 from training.common.trainer import add_training_arguments, compute_log_error, train_network
 from training.upscale.dataset import TilePairs, resize_lanczos
-from training.upscale.network import ARCHITECTURES, UpscaleNetwork, load_network, transfer_weights
+from training.upscale.network import UpscaleNetwork, load_network, transfer_weights
 
 # Accuracy: (batch size, patch size). A deeper network needs more context in each patch.
 BATCH_SHAPES = {"normal": (24, 28), "medium": (20, 28), "high": (10, 36)}
@@ -17,9 +17,8 @@ ERROR_FLOOR = 1e-4
 
 
 def main() -> None:
-    parser = argparse.ArgumentParser(description=__doc__)
+    parser = create_network_parser(__doc__)
     add_training_arguments(parser)
-    parser.add_argument("--accuracy", choices=ARCHITECTURES, required=True)
     parser.add_argument("--scale", choices=["1.5", "2", "3", "4"], required=True)
     arguments = parser.parse_args()
     torch.set_num_threads(1)
