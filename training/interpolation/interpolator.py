@@ -8,7 +8,7 @@ import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
-from .layers import create_grid, create_pixel_size, resize
+from .layers import apply_low_pass, create_grid, create_pixel_size, resize
 from .motion import MotionStep, estimate_motion
 from .rendering import DetailNetwork, FieldDecoder, LumaRenderer
 from .synthesis import AlignNetwork, BlendNetwork, warp_pair
@@ -42,7 +42,7 @@ class Window:
 @torch.no_grad()
 def analyze_frames(motion: MotionStep, frames: Tensor) -> list[Window]:
     """Returns the window of each pair in frames, which are YUV 4:4:4 with sides divisible by 8."""
-    images = functional.avg_pool2d(frames, 2)
+    images = functional.avg_pool2d(torch.cat([apply_low_pass(frames[:, :1]), frames[:, 1:]], 1), 2)
     flows, states = estimate_motion(motion, images[:-1], images[1:])[0]
     windows = []
     for index in range(len(flows)):

@@ -43,6 +43,14 @@ def average_window(image: Tensor, size: int, stride: int) -> Tensor:
     return functional.avg_pool2d(pad_edges(image, margin) if margin else image, size, stride)
 
 
+def apply_low_pass(image: Tensor) -> Tensor:
+    """The binomial filter that precedes every halving, against aliasing."""
+    taps = torch.tensor([0.25, 0.5, 0.25])
+    channel_count = image.shape[1]
+    kernel = torch.outer(taps, taps).expand(channel_count, 1, 3, 3)
+    return functional.conv2d(pad_edges(image, 1), kernel, groups=channel_count)
+
+
 def encode_cost(cost: Tensor) -> Tensor:
     """Maps an absolute difference to about -1.5..2. The logarithm turns contrast into an offset."""
     return torch.log(cost * 33 + 0.13) * 0.7

@@ -10,6 +10,7 @@ from torch.nn import functional
 
 from .layers import (
     ContextBlock,
+    apply_low_pass,
     average_window,
     concatenate_features,
     create_convolution,
@@ -182,12 +183,10 @@ def list_candidates(flow: Tensor) -> list[Tensor]:
 
 def build_pyramid(image: Tensor) -> list[Tensor]:
     """Returns the levels from fine to coarse. Every side is a multiple of 4."""
-    taps = torch.tensor([0.25, 0.5, 0.25])
-    kernel = torch.outer(taps, taps).expand(3, 1, 3, 3)
     levels = [image]
     while min(levels[-1].shape[2:]) >= 2 * MINIMUM_LEVEL_SIZE:
         size = tuple((side + 4) // 8 * 4 for side in levels[-1].shape[2:])
-        levels.append(resize(functional.conv2d(pad_edges(levels[-1], 1), kernel, groups=3), size))
+        levels.append(resize(apply_low_pass(levels[-1]), size))
     return levels
 
 

@@ -91,6 +91,10 @@ class SceneGenerator:
             layers.append(Layer(blur_sprite(sprite, path, shutter), path))
         if random.random() < self.overlay_probability:
             layers.append(self.create_overlay())
+        elif random.random() < 0.08:
+            ticker = self.create_overlay()
+            ticker.path[1, random.integers(2)] = random.normal(0, 3)
+            layers.append(ticker)
         return Scene(layers, self.size)
 
     def create_path(self, speed: float, extent: float, acceleration: float) -> np.ndarray:
@@ -119,6 +123,11 @@ class SceneGenerator:
             contrast = random.uniform(0, 0.25)
             fill = cv2.resize(colour, alpha.shape, interpolation=cv2.INTER_NEAREST)
             texture = cv2.addWeighted(texture, contrast, fill, 1 - contrast, 0)
+        if random.random() < 0.3:
+            # Without moving lettering, the networks learn that all text is a still overlay.
+            glyphs = self.draw_text(len(alpha), len(alpha) // 50 + 1)
+            ink = cv2.multiply(glyphs, np.full_like(glyphs, random.choice([20, 60, 235])), scale=1 / 255)
+            texture[..., 0] = cv2.add(cv2.multiply(texture[..., 0], 255 - glyphs, scale=1 / 255), ink)
         opaque = cv2.cvtColor(texture, cv2.COLOR_RGB2RGBA)
         return cv2.multiply(opaque, cv2.merge([alpha] * 4), scale=1 / 255)
 
@@ -149,16 +158,21 @@ class SceneGenerator:
         rotation = cv2.getRotationMatrix2D((side / 2, side / 2), angle, 1)
         return cv2.GaussianBlur(cv2.warpAffine(alpha, rotation, alpha.shape), (3, 3), 0)
 
+    def draw_text(self, side: int, line_count: int) -> np.ndarray:
+        random = self.random
+        glyphs = np.zeros((side, side), np.uint8)
+        for _ in range(line_count):
+            text = "".join(random.choice(list(string.ascii_letters + string.digits + "    "), 12))
+            origin = int(random.integers(-side // 3, side // 2)), int(random.integers(10, side))
+            font, scale = int(random.integers(0, 5)), random.uniform(0.4, self.size / 60)
+            cv2.putText(glyphs, text, origin, font, scale, 255, int(random.integers(1, 4)))
+        return glyphs
+
     def create_overlay(self) -> Layer:
         """Returns a still layer of captions, with a panel or a letterbox bar at random."""
         random = self.random
         side = self.size * OVERSAMPLING + 4
-        glyphs = np.zeros((side, side), np.uint8)
-        for _ in range(random.integers(0, 4)):
-            text = "".join(random.choice(list(string.ascii_letters + string.digits + "    "), 12))
-            origin = int(random.integers(-side // 3, side // 2)), int(random.integers(10, side))
-            font, scale = int(random.integers(0, 5)), random.uniform(0.5, self.size / 60)
-            cv2.putText(glyphs, text, origin, font, scale, 255, int(random.integers(1, 4)))
+        glyphs = self.draw_text(side, random.integers(0, 4))
         alpha = cv2.dilate(glyphs, np.ones((random.choice([1, 1, 5]),) * 2, np.uint8))
         if random.random() < 0.3:
             (left, top), (width, height) = random.integers(0, side, 2), random.integers(3, 70, 2)
@@ -172,7 +186,7 @@ class SceneGenerator:
             cv2.addWeighted(glyphs, (value - base) / 255, alpha, base / 255, 0)
             for value, base in zip(colour, black, strict=True)
         ]
-        path = np.array([[self.size / 2, self.size / 2, 0, 0, 0]])
+        path = np.array([[self.size / 2, self.size / 2, 0, 0, 0], [0] * 5])
         return Layer(cv2.blur(cv2.merge(planes), (2, 2)), path)
 
 

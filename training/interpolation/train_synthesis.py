@@ -13,6 +13,7 @@ from torch import Tensor
 
 from .footage import load_clips, load_stills
 from .interpolator import Crop, Synthesizer, Window, analyze_frames
+from .losses import SynthesisLoss
 from .motion import MotionStep
 from .samples import ClipSampler, augment_frames, convert_frames
 from .scenes import SceneGenerator
@@ -24,11 +25,10 @@ BATCH_SIZE = 5
 REPLAY_CAPACITY = 500
 """Each step adds one example, so its motion is estimated once for about BATCH_SIZE uses."""
 
-REAL_PROBABILITY = 0.55
+REAL_PROBABILITY = 0.45
 NEIGHBOUR_PROBABILITY = 0.87
 SOURCE_TIMES = [-1, 0, 1, 2]
-ACCURACY_WEIGHTS = [0.8, 0.4, 1]
-ABSOLUTE_ERROR_WEIGHT = 0.5
+ACCURACY_WEIGHTS = [16, 8, 16]
 
 
 @dataclass
@@ -75,7 +75,7 @@ class SynthesisTask:
         crops, times = self.crop_real_frames() if is_real else self.render_generated_frames()
         frames = augment_frames(convert_frames(crops), SOURCE_TIMES + times, random)
         if random.random() < 0.25:
-            frames[:, 0] += torch.randn_like(frames[:, 0]) * random.uniform(0, 0.008)
+            frames[:4, 0] += torch.randn_like(frames[:4, 0]) * random.uniform(0, 0.008)
         if random.random() < 0.04:
             # A flash in an outer frame must not reach the frames between the inner two.
             frames[random.choice([0, 3]), 0].add_(random.uniform(0.05, 0.4)).clamp_(0, 1)
@@ -105,13 +105,9 @@ class SynthesisTask:
 
     def compute_loss(self, model: Synthesizer) -> Tensor:
         window, time, targets, crop = self.create_batch()
-        target = crop(targets)
-        loss = 0
-        for luma, weight in zip(model(window, time, crop), ACCURACY_WEIGHTS, strict=True):
-            squared_error = (luma - target).square() + 1e-6
-            root_mean_square = squared_error.mean((1, 2, 3)).sqrt().mean()
-            loss += weight * (root_mean_square + ABSOLUTE_ERROR_WEIGHT * squared_error.sqrt().mean())
-        return loss * 20
+        loss = SynthesisLoss(window, crop(targets), crop)
+        predictions = zip(model(window, time, crop), ACCURACY_WEIGHTS, strict=True)
+        return sum(weight * loss.evaluate(luma) for luma, weight in predictions)
 
 
 def create_crop(corners: list[np.ndarray]) -> Crop:

@@ -9,9 +9,12 @@ export interface RepeatDecision<Frame> {
   dropped: Frame[];
 }
 
-/** A repeat differs only by coding noise: at most this many codes, and a small part of the changes around it. */
-const MAX_REPEAT_CHANGE = 6;
-const MAX_REPEAT_CHANGE_RATIO = 0.12;
+/**
+ * A repeat differs only by coding noise: under this many codes, and a small part of the changes around it.
+ * Repeats in training clips encoded by x264 at CRF 23 and 28 reached 8 codes and a ratio of about 0.15.
+ */
+const MAX_REPEAT_CHANGE = 9;
+const MAX_REPEAT_CHANGE_RATIO = 0.16;
 
 /** Animation on threes at 24 fps holds a picture for 125 ms. A longer hold is a real pause. */
 const MAX_HOLD_US = 140_000;

@@ -1,8 +1,8 @@
 import type { Graph } from '../../domain/graph/graph';
 import { GraphBuilder } from '../../domain/graph/graph-builder';
+import { addGrid, addPixelSize, addPlanesInput, addScalarsInput } from '../frames/sampling';
 import type { InterpolationLayout } from './layout';
 import { CHANNELS, type InterpolationModels } from './models';
-import { addGrid, addPixelSize, addPlanesInput, addScalarsInput } from '../frames/sampling';
 
 /** Combines the flows of three consecutive pairs into curved `trajectories` for the middle one. */
 export function buildTrajectoryGraph(

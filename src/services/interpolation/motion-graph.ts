@@ -1,18 +1,17 @@
 import type { Size } from '../../domain/geometry';
 import type { Graph, Model } from '../../domain/graph/graph';
 import { GraphBuilder, type Value } from '../../domain/graph/graph-builder';
+import { addGrid, addPixelSize, addPlanesInput, addResize } from '../frames/sampling';
 import { addExposureMatch } from './exposure';
+import { addHalving } from './image-graph';
 import { halveSize, listLevelSizes, type InterpolationLayout } from './layout';
 import { CHANNELS, type InterpolationModels } from './models';
-import { addEdgePadding, addGrid, addPixelSize, addPlanesInput, addResize } from '../frames/sampling';
 import { addMotionStatistics } from './statistics-graph';
 
 interface Estimate {
   flow: Value;
   state: Value;
 }
-
-const BINOMIAL_KERNEL = [1, 2, 1, 2, 4, 2, 1, 2, 1].map((tap) => tap / 16);
 
 /** Estimates the motion between two reduced images, coarse to fine. */
 export function buildMotionGraph(
@@ -34,8 +33,8 @@ function addPyramid(builder: GraphBuilder, model: Model, first: Value, second: V
     ? addPyramid(
         builder,
         model,
-        addLevel(builder, first, coarserSize),
-        addLevel(builder, second, coarserSize),
+        addHalving(builder, first, CHANNELS.image, coarserSize),
+        addHalving(builder, second, CHANNELS.image, coarserSize),
         coarserSize,
       )
     : { flow: addZeros(builder, CHANNELS.flow), state: addZeros(builder, CHANNELS.state) };
@@ -49,14 +48,6 @@ function addPyramid(builder: GraphBuilder, model: Model, first: Value, second: V
   };
   const outputs = builder.addModel(model, inputs, ['refined_flow', 'refined_state']);
   return { flow: outputs.refined_flow, state: outputs.refined_state };
-}
-
-function addLevel(builder: GraphBuilder, image: Value, size: Size): Value {
-  const padded = addEdgePadding(builder, image, 1);
-  const taps = Array.from({ length: CHANNELS.image }, () => BINOMIAL_KERNEL).flat();
-  const kernel = builder.addFloats(taps, [CHANNELS.image, 1, 3, 3]);
-  const blurred = builder.addNode('Conv', [padded, kernel], { group: CHANNELS.image });
-  return addResize(builder, blurred, CHANNELS.image, size);
 }
 
 function addZeros(builder: GraphBuilder, channelCount: number): Value {

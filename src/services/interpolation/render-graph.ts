@@ -2,9 +2,6 @@ import { getChromaSize } from '../../domain/frame';
 import type { Size } from '../../domain/geometry';
 import type { Graph } from '../../domain/graph/graph';
 import { GraphBuilder, type Value } from '../../domain/graph/graph-builder';
-import { roundUp } from '../tiling/strips';
-import { halveSize, type InterpolationLayout } from './layout';
-import { CHANNELS, type InterpolationModels } from './models';
 import {
   addChannels,
   addGrid,
@@ -14,6 +11,9 @@ import {
   addSample,
   addScalarsInput,
 } from '../frames/sampling';
+import { roundUp } from '../tiling/strips';
+import { halveSize, type InterpolationLayout } from './layout';
+import { CHANNELS, type InterpolationModels } from './models';
 
 const FIELD_NAMES = [
   'flows',

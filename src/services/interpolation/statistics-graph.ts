@@ -1,8 +1,6 @@
 import type { Size } from '../../domain/geometry';
 import type { Graph } from '../../domain/graph/graph';
 import { GraphBuilder, type Value } from '../../domain/graph/graph-builder';
-import type { InterpolationLayout } from './layout';
-import { CHANNELS } from './models';
 import {
   addChannels,
   addEdgePadding,
@@ -11,6 +9,8 @@ import {
   addReduce,
   addSample,
 } from '../frames/sampling';
+import type { InterpolationLayout } from './layout';
+import { CHANNELS } from './models';
 
 /** Large enough to average out coding noise, small enough to notice a moving cursor. */
 const CHANGE_BLOCK = [4, 4];
