@@ -94,7 +94,7 @@ class Synthesizer(nn.Module):
         controls = [resize(plane, size) for plane in (*controls, blurred[:, :1])]
         unwarped = crop(first), crop(second)
         warped = warp_pair(first, second, resize(flows, size), grid)
-        luma, _ = self.renderer(*unwarped, *warped, *controls, time)
+        luma, _ = self.renderer(crop(previous), *unwarped, crop(following), *warped, *controls, time)
         if not is_detailed:
             return luma, None
         outer = warp_pair(previous, following, resize(outer_flows, size), grid)

@@ -8,7 +8,7 @@ from .interpolator import Crop, Window
 from .layers import create_grid, sample
 
 ABSOLUTE_ERROR_WEIGHT = 0.6
-STILL_ERROR_WEIGHT = 2.5
+STILL_ERROR_WEIGHT = 1.5
 """Extra weight on pixels that do not change, such as captions and the background beside an object."""
 
 SHARPNESS_WEIGHT = 1.2

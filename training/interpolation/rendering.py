@@ -45,8 +45,10 @@ class LumaRenderer(nn.Module):
 
     def forward(
         self,
+        previous: Tensor,
         first: Tensor,
         second: Tensor,
+        following: Tensor,
         from_first: Tensor,
         from_second: Tensor,
         weight: Tensor,
@@ -62,12 +64,13 @@ class LumaRenderer(nn.Module):
         luma = luma + sharpening[:, :1] * functional.conv2d(padded, self.row_kernel)
         padded = functional.pad(luma, (0, 0, 2, 2), mode="replicate")
         luma = luma + sharpening[:, 1:] * functional.conv2d(padded, self.column_kernel)
-        luma = mix(luma, blurred, softness)
 
-        # Deciding per pixel keeps overlay strokes that are thinner than a cell intact.
-        change = second - first
-        still_weight = torch.sigmoid(stillness + 0.24 / (change.abs() + 0.03) - 6)
-        return mix(luma, first + change * time, still_weight), still_weight
+        # Deciding per pixel keeps overlay strokes that are thinner than a cell intact. Two moving
+        # frames agree by chance along thin contours, so one of the outer frames must agree as well.
+        step = second - first
+        change = step.abs() + torch.minimum((first - previous).abs(), (following - second).abs())
+        still_weight = torch.sigmoid(stillness + 0.24 / (change + 0.03) - 6)
+        return mix(mix(luma, first + step * time, still_weight), blurred, softness), still_weight
 
 
 class ChromaRenderer(nn.Module):
@@ -83,8 +86,8 @@ class ChromaRenderer(nn.Module):
         blurred: Tensor,
         time: Tensor,
     ) -> Tensor:
-        chroma = mix(mix(from_first, from_second, weight), blurred, softness)
-        return mix(chroma, mix(first, second, time), still_weight)
+        chroma = mix(mix(from_first, from_second, weight), mix(first, second, time), still_weight)
+        return mix(chroma, blurred, softness)
 
 
 class DetailNetwork(nn.Module):

@@ -77,7 +77,10 @@ function addLuma({ builder, models, fields, time }: RenderScope, strip: Strip, u
   const addFrame = (name: string) => addPlanesInput(builder, name, 1, strip.planeSize);
   const [first, second] = [addFrame('firstLuma'), addFrame('secondLuma')];
   const sources = { ...strip.samplePair(first, second, fields.flows), time };
+  const outer = strip.samplePair(addFrame('previousLuma'), addFrame('followingLuma'), fields.outer_flows);
   const controls = {
+    previous: outer.first,
+    following: outer.second,
     weight: strip.enlargeField(fields.weight, 1),
     sharpening: strip.enlargeField(fields.sharpening, 2),
     softness: strip.enlargeField(fields.softness, 1),
@@ -87,7 +90,6 @@ function addLuma({ builder, models, fields, time }: RenderScope, strip: Strip, u
   const rendered = builder.addModel(models.luma, { ...sources, ...controls }, ['luma', 'still_weight']);
   if (!usesDetailNetwork) return rendered;
 
-  const outer = strip.samplePair(addFrame('previousLuma'), addFrame('followingLuma'), fields.outer_flows);
   const inputs = {
     ...sources,
     luma: rendered.luma,
