@@ -39,6 +39,13 @@ class Window:
         return Window(lumas, images, self.flows, self.state, intervals)
 
 
+@dataclass
+class Prediction:
+    luma: Tensor
+    stillness: Tensor
+    """The logit of how readily each pixel is taken from the unwarped frames."""
+
+
 @torch.no_grad()
 def analyze_frames(motion: MotionStep, frames: Tensor) -> list[Window]:
     """Returns the window of each pair in frames, which are YUV 4:4:4 with sides divisible by 8."""
@@ -66,8 +73,8 @@ class Synthesizer(nn.Module):
         self.renderer = LumaRenderer()
         self.detail = DetailNetwork()
 
-    def forward(self, window: Window, time: Tensor, crop: Crop = lambda x: x) -> list[Tensor]:
-        """Returns the luma at time for each of ACCURACIES."""
+    def forward(self, window: Window, time: Tensor, crop: Crop = lambda x: x) -> list[Prediction]:
+        """Returns the frame at time for each of ACCURACIES."""
         images, intervals = window.images.unbind(1), window.intervals
         size = images[0].shape[2:]
         pixel_size = create_pixel_size(*size)
@@ -79,13 +86,13 @@ class Synthesizer(nn.Module):
         fields, features = map(crop, outputs)
         pixel_grid = crop(create_grid(*size))
         aligned = self.align(*images, fields, features, time, intervals, pixel_grid, pixel_size)
-        normal, _ = self.render(window, fields, time, crop, is_detailed=False)
-        return [normal, *self.render(window, aligned, time, crop, is_detailed=True)]
+        normal = self.render(window, fields, time, crop, is_detailed=False)
+        return normal + self.render(window, aligned, time, crop, is_detailed=True)
 
     def render(
         self, window: Window, fields: Tensor, time: Tensor, crop: Crop, is_detailed: bool
-    ) -> tuple[Tensor, Tensor | None]:
-        """Returns the luma before and after the detail network."""
+    ) -> list[Prediction]:
+        """Returns the rendered frame and, if is_detailed, the detail network's correction of it."""
         previous, first, second, following = window.lumas.unbind(1)
         grid = crop(create_grid(*first.shape[2:]))
         planes = self.decoder(fields, time, create_pixel_size(*first.shape[2:]))
@@ -95,10 +102,11 @@ class Synthesizer(nn.Module):
         unwarped = crop(first), crop(second)
         warped = warp_pair(first, second, resize(flows, size), grid)
         luma, _ = self.renderer(crop(previous), *unwarped, crop(following), *warped, *controls, time)
-        if not is_detailed:
-            return luma, None
-        outer = warp_pair(previous, following, resize(outer_flows, size), grid)
-        return luma, self.detail(luma, *unwarped, outer[0], *warped, outer[1], time)
+        lumas = [luma]
+        if is_detailed:
+            outer = warp_pair(previous, following, resize(outer_flows, size), grid)
+            lumas.append(self.detail(luma, *unwarped, outer[0], *warped, outer[1], time))
+        return [Prediction(luma, stillness=controls[3]) for luma in lumas]
 
 
 def load_networks(work_directory: Path) -> tuple[MotionStep, Synthesizer]:

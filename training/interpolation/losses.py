@@ -4,12 +4,15 @@ import torch
 from torch import Tensor
 from torch.nn import functional
 
-from .interpolator import Crop, Window
+from .interpolator import Crop, Prediction, Window
 from .layers import create_grid, sample
 
 ABSOLUTE_ERROR_WEIGHT = 0.6
 STILL_ERROR_WEIGHT = 1.5
 """Extra weight on pixels that do not change, such as captions and the background beside an object."""
+
+OPEN_GATE_WEIGHT = 0.005
+"""The cost of readiness to copy pixels where the picture moves, which draws thin false contours."""
 
 SHARPNESS_WEIGHT = 1.2
 SHARPNESS_TOLERANCE = 0.02
@@ -43,15 +46,19 @@ class SynthesisLoss:
         self.target = target
         change = (crop(window.lumas[:, 1:3, 0]) - target).abs().amax(1, keepdim=True)
         self.absolute_weights = ABSOLUTE_ERROR_WEIGHT + STILL_ERROR_WEIGHT * (change < 2 * CODE)
+        self.gate_weights = OPEN_GATE_WEIGHT * (change > 4 * CODE)
         self.minimum_sharpness = measure_sharpness(target) * (1 - SHARPNESS_TOLERANCE)
         mismatch = functional.avg_pool2d(crop(measure_mismatch(window)), BLOCK_SIZE // 4)
         self.sharpness_weights = SHARPNESS_WEIGHT * (1.5 - 1.5 * mismatch / self.minimum_sharpness).clamp(
             0, 1
         )
 
-    def evaluate(self, luma: Tensor) -> Tensor:
+    def evaluate(self, prediction: Prediction) -> Tensor:
+        luma = prediction.luma
         squared_error = (luma - self.target).square() + 1e-6
         root_mean_square = squared_error.mean((1, 2, 3)).sqrt().mean()
         absolute_error = (squared_error.sqrt() * self.absolute_weights).mean()
         lost_sharpness = torch.relu(self.minimum_sharpness - measure_sharpness(luma))
-        return root_mean_square + absolute_error + (lost_sharpness * self.sharpness_weights).mean()
+        sharpness_cost = (lost_sharpness * self.sharpness_weights).mean()
+        gate_cost = (torch.sigmoid(prediction.stillness * 0.5 + 1) * self.gate_weights).mean()
+        return root_mean_square + absolute_error + sharpness_cost + gate_cost

@@ -66,9 +66,9 @@ class LumaRenderer(nn.Module):
         luma = luma + sharpening[:, 1:] * functional.conv2d(padded, self.column_kernel)
 
         # Deciding per pixel keeps overlay strokes that are thinner than a cell intact. Two moving
-        # frames agree by chance along thin contours, so one of the outer frames must agree as well.
+        # frames agree by chance along thin contours, so the outer frames must agree as well.
         step = second - first
-        change = step.abs() + torch.minimum((first - previous).abs(), (following - second).abs())
+        change = step.abs() + ((first - previous).abs() + (following - second).abs()) * 0.5
         still_weight = torch.sigmoid(stillness + 0.24 / (change + 0.03) - 6)
         return mix(mix(luma, first + step * time, still_weight), blurred, softness), still_weight
 

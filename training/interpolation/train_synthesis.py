@@ -107,7 +107,7 @@ class SynthesisTask:
         window, time, targets, crop = self.create_batch()
         loss = SynthesisLoss(window, crop(targets), crop)
         predictions = zip(model(window, time, crop), ACCURACY_WEIGHTS, strict=True)
-        return sum(weight * loss.evaluate(luma) for luma, weight in predictions)
+        return sum(weight * loss.evaluate(prediction) for prediction, weight in predictions)
 
 
 def create_crop(corners: list[np.ndarray]) -> Crop:

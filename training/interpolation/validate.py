@@ -30,7 +30,8 @@ def measure_clip(motion: MotionStep, model: Synthesizer, clip: Clip, stride: int
     for index, window in enumerate(analyze_frames(motion, frames[::stride])):
         for step in range(1, stride):
             time = torch.full((1, 1, 1, 1), step / stride)
-            lumas = [mix(window.lumas[:, 1], window.lumas[:, 2], time), *model(window, time)]
+            lumas = [mix(window.lumas[:, 1], window.lumas[:, 2], time)]
+            lumas += [prediction.luma for prediction in model(window, time)]
             target = frames[index * stride + step, 0]
             errors.append([(luma - target).square().mean().item() for luma in lumas])
     return -10 * np.log10(np.mean(errors, 0))

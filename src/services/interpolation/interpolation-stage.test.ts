@@ -16,7 +16,7 @@ const texture = createTexture(1);
 const pan = createPan(texture, 6, 2);
 const otherShot = createPan(createTexture(2), -4);
 
-/** In 8-bit codes. Showing `pan` a tenth of a frame early or late gives 2.7. */
+/** In 8-bit codes. Showing `pan` a tenth of a frame early or late gives 3.2. */
 const MAX_ERROR = 2;
 
 /** The largest error of `frames` against `scene`, which advances by `step` for each frame. */

@@ -27,13 +27,16 @@ describe.each(ACCURACIES)('a made frame at %s accuracy', (accuracy) => {
     return frames[2 * MIDPOINT]!;
   }
 
+  let panFrame: ReturnType<typeof makeMiddleFrame> | undefined;
+  const getPanFrame = () => (panFrame ??= makeMiddleFrame(pan));
+
   it('follows a pan', async () => {
-    const { luma } = await makeMiddleFrame(pan);
+    const { luma } = await getPanFrame();
     expect(measureError(luma, pan(MIDPOINT))).toBeLessThan(1.5);
   });
 
   it('moves colour with the picture', async () => {
-    const { blue } = await makeMiddleFrame(pan);
+    const { blue } = await getPanFrame();
     expect(measureError(blue, toChromaPattern(pan(MIDPOINT)))).toBeLessThan(1.5);
   });
 
@@ -75,7 +78,7 @@ describe.each(ACCURACIES)('a made frame at %s accuracy', (accuracy) => {
   });
 
   it('keeps the frame edge clean where the picture enters', async () => {
-    const { luma } = await makeMiddleFrame(pan);
+    const { luma } = await getPanFrame();
     expect(measureError(luma, pan(MIDPOINT), { x: 0, y: 8, width: 4, height: 80 })).toBeLessThan(3);
   });
 
@@ -88,19 +91,19 @@ describe.each(ACCURACIES)('a made frame at %s accuracy', (accuracy) => {
   });
 
   it('has the brightness of a real frame', async () => {
-    const { luma } = await makeMiddleFrame(pan);
+    const { luma } = await getPanFrame();
     const shift = measureMean(toPattern(luma), luma) - measureMean(pan(MIDPOINT), luma);
     expect(Math.abs(shift) * 255).toBeLessThan(0.2);
   });
 
   it('has the colour of a real frame', async () => {
-    const { blue } = await makeMiddleFrame(pan);
+    const { blue } = await getPanFrame();
     const shift = measureMean(toPattern(blue), blue) - measureMean(toChromaPattern(pan(MIDPOINT)), blue);
     expect(Math.abs(shift) * 255).toBeLessThan(0.2);
   });
 
   it('has the sharpness of a real frame, half a pixel from both sources', async () => {
-    const { luma } = await makeMiddleFrame(pan);
+    const { luma } = await getPanFrame();
     const ratio = measureSharpness(luma) / measureSharpness(renderPlane(pan(MIDPOINT), CLIP_SIZE));
     expect(Math.abs(ratio - 1)).toBeLessThan(0.05);
   });

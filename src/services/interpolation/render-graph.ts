@@ -2,18 +2,11 @@ import { getChromaSize } from '../../domain/frame';
 import type { Size } from '../../domain/geometry';
 import type { Graph } from '../../domain/graph/graph';
 import { GraphBuilder, type Value } from '../../domain/graph/graph-builder';
-import {
-  addChannels,
-  addGrid,
-  addPixelSize,
-  addPlanesInput,
-  addResize,
-  addSample,
-  addScalarsInput,
-} from '../frames/sampling';
+import { addChannels, addPixelSize, addPlanesInput, addResize, addScalarsInput } from '../frames/sampling';
 import { roundUp } from '../tiling/strips';
 import { halveSize, type InterpolationLayout } from './layout';
 import { CHANNELS, type InterpolationModels } from './models';
+import { Strip } from './strip';
 
 const FIELD_NAMES = [
   'flows',
@@ -60,8 +53,14 @@ export function buildRenderGraph(layout: InterpolationLayout, models: Interpolat
   const startRow = builder.addNode('Sub', [addScalarsInput(builder, 'startRow'), margin]);
   const chromaStartRow = builder.addNode('Mul', [startRow, 0.5]);
   const stripSize = { width: roundUp(frameSize.width, 2), height: stripHeight + 2 * margin };
-  const lumaStrip = new Strip(builder, frameSize, stripSize, startRow);
-  const chromaStrip = new Strip(builder, getChromaSize(frameSize), halveSize(stripSize), chromaStartRow);
+  const lumaStrip = new Strip(builder, frameSize, stripSize, layout.fieldSize, startRow);
+  const chromaStrip = new Strip(
+    builder,
+    getChromaSize(frameSize),
+    halveSize(stripSize),
+    layout.fieldSize,
+    chromaStartRow,
+  );
 
   const { luma, still_weight } = addLuma(scope, lumaStrip, layout.usesDetailNetwork);
   const chroma = addChroma(scope, chromaStrip, still_weight);
@@ -110,48 +109,4 @@ function addChroma({ builder, models, fields, time }: RenderScope, strip: Strip,
     time,
   };
   return builder.addModel(models.chroma, inputs, ['chroma']).chroma;
-}
-
-/** The region of a plane that one run renders. Where it overhangs the plane, edge samples repeat. */
-class Strip {
-  private readonly grid: Value;
-  /** A strip that is exactly the plane can use Resize, which is faster than GridSample on the CPU. */
-  private readonly isWholePlane: boolean;
-
-  constructor(
-    private readonly builder: GraphBuilder,
-    readonly planeSize: Size,
-    readonly size: Size,
-    startRow: Value,
-  ) {
-    this.isWholePlane = size.width === planeSize.width && size.height === planeSize.height;
-    const rowStep = builder.addFloats([0, 2 / planeSize.height], [1, 2, 1, 1]);
-    const offset = builder.addNode('Mul', [startRow, rowStep]);
-    this.grid = builder.addNode('Add', [addGrid(builder, planeSize, size), offset]);
-  }
-
-  enlargeField(field: Value, channelCount: number): Value {
-    return this.isWholePlane
-      ? addResize(this.builder, field, channelCount, this.size)
-      : addSample(this.builder, field, this.grid);
-  }
-
-  /** The strip of two frames, as they are and warped by the four channels of `flows`. */
-  samplePair(first: Value, second: Value, flows: Value) {
-    return {
-      first: this.cropPlane(first),
-      second: this.cropPlane(second),
-      from_first: this.warpPlane(first, addChannels(this.builder, flows, 0, 2)),
-      from_second: this.warpPlane(second, addChannels(this.builder, flows, 2, 2)),
-    };
-  }
-
-  private cropPlane(plane: Value): Value {
-    return this.isWholePlane ? plane : addSample(this.builder, plane, this.grid);
-  }
-
-  private warpPlane(plane: Value, flow: Value): Value {
-    const positions = this.builder.addNode('Add', [this.grid, this.enlargeField(flow, CHANNELS.flow)]);
-    return addSample(this.builder, plane, positions);
-  }
 }
