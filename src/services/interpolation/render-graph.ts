@@ -1,5 +1,4 @@
 import { getChromaSize } from '../../domain/frame';
-import type { Size } from '../../domain/geometry';
 import type { Graph } from '../../domain/graph/graph';
 import { GraphBuilder, type Value } from '../../domain/graph/graph-builder';
 import { addChannels, addPixelSize, addPlanesInput, addResize, addScalarsInput } from '../frames/sampling';
