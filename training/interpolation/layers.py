@@ -46,8 +46,8 @@ def average_window(image: Tensor, size: int, stride: int) -> Tensor:
 def apply_low_pass(image: Tensor) -> Tensor:
     """The binomial filter that precedes every halving, against aliasing."""
     taps = torch.tensor([0.25, 0.5, 0.25])
-    channel_count = image.shape[1]
-    kernel = torch.outer(taps, taps).expand(channel_count, 1, 3, 3)
+    channel_count = int(image.shape[1])
+    kernel = (taps[:, None] * taps).repeat(channel_count, 1, 1, 1)
     return functional.conv2d(pad_edges(image, 1), kernel, groups=channel_count)
 
 

@@ -5,6 +5,7 @@ from torch import Tensor, nn
 from torch.nn import functional
 
 from .layers import (
+    apply_low_pass,
     average_window,
     concatenate_features,
     create_convolution,
@@ -121,4 +122,7 @@ class DetailNetwork(nn.Module):
         # The residual scales with the sources' disagreement, so a flat area keeps its exact level.
         spread = differences.abs().mean(1, keepdim=True)
         correction = (gains * differences).sum(1, keepdim=True) * 0.3 + residual * spread
+        # Where the two frames disagree, the finest part of the correction is grain, not detail.
+        disagreement = (apply_low_pass((from_first - from_second).abs()) * 25).clamp(0, 1)
+        correction = mix(correction, apply_low_pass(correction), disagreement)
         return luma + correction * (time * (1 - time) * 4)

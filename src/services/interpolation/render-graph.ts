@@ -17,8 +17,8 @@ const FIELD_NAMES = [
   'blurred',
 ] as const;
 
-/** Luma rows rendered beyond each end of a strip. Sharpening reaches 2 rows and the detail network 6 more. */
-const STRIP_MARGIN = 8;
+/** Luma rows rendered beyond each end of a strip. Sharpening reaches 2 rows and the detail network 8 more. */
+const STRIP_MARGIN = 10;
 
 interface RenderScope {
   builder: GraphBuilder;
