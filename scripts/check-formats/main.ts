@@ -4,7 +4,7 @@ import { spawnSync } from 'node:child_process';
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import type { ErrorCode } from '../../src/domain/errors';
+import { REFUSAL_CODES } from '../../src/domain/errors';
 import { runInTemporaryDirectory } from '../support/temporary-directory';
 import { listDifferences } from './differences';
 import { inspectFile, measurePsnr, type FileReport } from './inspect-file';
@@ -19,17 +19,6 @@ const USAGE = 'Usage: npm run check:formats -- DIRECTORY [--platform browser|pho
 const MAX_UNTRIMMED_PIXEL_COUNT = 100 * 1920 * 1080;
 const TRIM_END_MS = 1500;
 const MIN_PSNR_DB = 35;
-/** The codes that blame the input, rather than a failure of the export. */
-const REFUSAL_CODES: ErrorCode[] = [
-  'unreadable',
-  'emptyFile',
-  'truncated',
-  'drmProtected',
-  'noVideoTrack',
-  'unsupportedCodec',
-  'unsupportedDolbyVision',
-  'sourceTooLarge',
-];
 
 async function checkDirectory(args: string[]): Promise<boolean> {
   const { values, positionals } = parseArgs({

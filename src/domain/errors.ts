@@ -1,5 +1,5 @@
-export const ERROR_CODES = [
-  // Input
+/** The codes that blame the content of the input, rather than a failure of the export. */
+export const REFUSAL_CODES = [
   'unreadable',
   'emptyFile',
   'truncated',
@@ -8,6 +8,11 @@ export const ERROR_CODES = [
   'unsupportedCodec',
   'unsupportedDolbyVision',
   'sourceTooLarge',
+] as const;
+
+export const ERROR_CODES = [
+  // Input
+  ...REFUSAL_CODES,
   'sourceMissing',
   // Export
   'hdrUnsupported',

@@ -44,6 +44,10 @@ export function limitSize(size: Size, maxEdge: number): Size {
   return scaleSize(size, Math.min(1, maxEdge / Math.max(size.width, size.height)));
 }
 
+export function roundUp(value: number, multiple: number): number {
+  return Math.ceil(value / multiple) * multiple;
+}
+
 export function clamp(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
 }

@@ -15,7 +15,3 @@ export const MAP_MODE_READ = 0x1;
 
 /** WebGPU copies and binds whole 32-bit words. */
 export const WORD_BYTES = 4;
-
-export function alignUp(value: number, alignment: number): number {
-  return Math.ceil(value / alignment) * alignment;
-}

@@ -1,3 +1,4 @@
+import { roundUp } from '../../domain/geometry';
 import { AppError } from '../../domain/errors';
 import type { Graph, Shape, TensorType } from '../../domain/graph/graph';
 import type { ComputeSession, DownloadRequest, Program, Tensor } from '../../domain/ports/compute';
@@ -11,7 +12,7 @@ import {
   viewBytes,
   type TensorLayout,
 } from '../compute/tensor-layout';
-import { alignUp, MAP_MODE_READ, WORD_BYTES } from './buffer-usage';
+import { MAP_MODE_READ, WORD_BYTES } from './buffer-usage';
 import { CommandQueue } from './command-queue';
 import { copyBytes } from './copy-bytes';
 import type { DeviceContext } from './device-context';
@@ -114,7 +115,7 @@ export class GpuSession implements ComputeSession {
     let totalLength = 0;
     const regions = requests.map(({ tensor, destination }) => {
       const targetOffset = totalLength;
-      const byteLength = alignUp(destination.byteLength, WORD_BYTES);
+      const byteLength = roundUp(destination.byteLength, WORD_BYTES);
       totalLength += byteLength;
       return { source: getBuffer(tensor), sourceOffset: 0, targetOffset, byteLength, destination };
     });

@@ -1,6 +1,6 @@
+import { roundUp } from '../../domain/geometry';
 import { LruCache } from '../compute/lru-cache';
 import { createRange } from '../onnx/shapes';
-import { alignUp } from './buffer-usage';
 import { MAX_SLICE_WORK } from './command-queue';
 import type { Kernel } from './compiler/generate-kernel';
 import type { SessionResources } from './session-memory';
@@ -24,7 +24,7 @@ export function createKernelLauncher(
   const layout = pipeline.getBindGroupLayout(0);
 
   const bandLaunchers = splitIntoBands(kernel).map(({ startRow, endRow }) => {
-    const parameters = new Int32Array(VECTOR_WIDTH + alignUp(kernel.parameters.length, VECTOR_WIDTH));
+    const parameters = new Int32Array(VECTOR_WIDTH + roundUp(kernel.parameters.length, VECTOR_WIDTH));
     parameters.set([0, startRow, threads.width, endRow, ...kernel.parameters]);
     const uniform = memory.getConstantBuffer(`${label} parameters`, 'uniform', parameters);
     const bindGroups = new LruCache<string, GPUBindGroup>(MAX_BIND_GROUP_COUNT);

@@ -1,12 +1,12 @@
 import { getChromaSize } from '../../domain/frame';
-import type { Size } from '../../domain/geometry';
+import { roundUp, type Size } from '../../domain/geometry';
 import type { Model } from '../../domain/graph/graph';
 import type { GraphBuilder, Value } from '../../domain/graph/graph-builder';
 import { addGrid, addPixelSize, addResize, addSample } from '../frames/sampling';
 import type { TensorPicture } from '../pipeline/stage';
 import { readModelInteger } from '../tiling/model-metadata';
 import { scaleWindow, type StripGraphBuilder, type StripWindow } from '../tiling/strip-graph-builder';
-import { roundUp, type StripPlan } from '../tiling/strips';
+import { type StripPlan } from '../tiling/strips';
 import { FLOW_CELL_SIZE, getFlowSize } from './motion-estimator';
 
 /** Longer flow vectors, in chroma pixels, are clamped, which bounds the rows that a strip reads. */

@@ -1,10 +1,9 @@
-import type { Size } from '../../domain/geometry';
+import { roundUp, type Size } from '../../domain/geometry';
 import type { Graph, Model } from '../../domain/graph/graph';
 import { GraphBuilder } from '../../domain/graph/graph-builder';
 import type { Tensor } from '../../domain/ports/compute';
 import { addGrid, addPixelSize, addPlanesInput } from '../frames/sampling';
 import type { StageContext, TensorPicture } from '../pipeline/stage';
-import { roundUp } from '../tiling/strips';
 
 export interface AnalyzedPicture extends TensorPicture {
   /** The result of `reduceLuma`. */

@@ -1,5 +1,5 @@
 import { allocateFrameBuffer, getBytesPerSample, getPlaneSizes, type RawFrame } from '../../domain/frame';
-import { clamp, type Rect, type Size } from '../../domain/geometry';
+import { clamp, roundUp, type Rect, type Size } from '../../domain/geometry';
 
 /** Copies the pixels of `rect`, whose corner must be even, into a frame that owns its data. */
 export function cropFrame(frame: RawFrame, rect: Rect): RawFrame {
@@ -35,7 +35,7 @@ export function toPixelRect(region: Rect, size: Size, alignment: number, margin 
   function coverInterval(start: number, length: number, extent: number): [number, number] {
     const lastBlockStart = Math.floor(Math.max(0, extent - 2) / alignment) * alignment;
     const first = clamp(Math.floor((start * extent - margin) / alignment) * alignment, 0, lastBlockStart);
-    const end = Math.ceil(((start + length) * extent + margin) / alignment) * alignment;
+    const end = roundUp((start + length) * extent + margin, alignment);
     return [first, clamp(end, first + alignment, extent) - first];
   }
 }

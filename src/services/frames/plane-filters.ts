@@ -1,5 +1,6 @@
 import type { Size } from '../../domain/geometry';
 import type { GraphBuilder, Value } from '../../domain/graph/graph-builder';
+import { addResize } from './sampling';
 
 /** A vertical low-pass filter with a zero at the frequency of alternating rows. */
 const DEINTERLACE_TAPS = [-1 / 8, 2 / 8, 6 / 8, 2 / 8, -1 / 8];
@@ -27,6 +28,5 @@ export function addPlainResize(
   const block = [factor, factor];
   const reduced =
     factor >= 2 ? builder.addNode('AveragePool', [planes], { kernel_shape: block, strides: block }) : planes;
-  const sizes = builder.addIntegers([1, channelCount, to.height, to.width]);
-  return builder.addNode('Resize', [reduced, '', '', sizes], { mode: 'linear' });
+  return addResize(builder, reduced, channelCount, to);
 }

@@ -1,6 +1,6 @@
-import { countPixels, type Size } from '../../domain/geometry';
+import { countPixels, roundUp, type Size } from '../../domain/geometry';
 import type { Accuracy } from '../../domain/job';
-import { roundUp, type StripPlan } from '../tiling/strips';
+import { type StripPlan } from '../tiling/strips';
 
 /** The sizes and networks with which frames of one size are interpolated. */
 export interface InterpolationLayout {

@@ -1,8 +1,8 @@
+import { roundUp } from '../../domain/geometry';
 import { getChromaSize } from '../../domain/frame';
 import type { Graph } from '../../domain/graph/graph';
 import { GraphBuilder, type Value } from '../../domain/graph/graph-builder';
 import { addChannels, addPixelSize, addPlanesInput, addResize, addScalarsInput } from '../frames/sampling';
-import { roundUp } from '../tiling/strips';
 import { halveSize, type InterpolationLayout } from './layout';
 import { CHANNELS, type InterpolationModels } from './models';
 import { Strip } from './strip';

@@ -1,14 +1,14 @@
-import type { FrameBuffer } from '../../domain/frame';
+import { getChromaSize, type FrameBuffer } from '../../domain/frame';
 import { countPixels, rotateSize, type Orientation, type Size } from '../../domain/geometry';
 import type { Graph } from '../../domain/graph/graph';
 import { GraphBuilder, type Value } from '../../domain/graph/graph-builder';
 import type { ComputeSession } from '../../domain/ports/compute';
 import type { RgbaImage } from '../../domain/ports/files';
 import type { VideoInfo } from '../../domain/video';
-import { getChromaSize } from '../../domain/frame';
 import { createFrameUploader } from '../frames/frame-uploader';
 import { addPlainResize } from '../frames/plane-filters';
 import { addQuantize } from '../frames/quantize';
+import { addPlanesInput } from '../frames/sampling';
 import { releasePicture } from '../pipeline/stage';
 import { addDisplayRgb } from './display-color';
 
@@ -35,8 +35,8 @@ export async function convertToRgba(
 function buildRgbaGraph(size: Size, info: PictureInfo): Graph {
   const builder = new GraphBuilder();
   const chromaSize = getChromaSize(size);
-  const luma = builder.addInput('luma', 'float32', [1, 1, size.height, size.width]);
-  const chroma = builder.addInput('chroma', 'float32', [1, 2, chromaSize.height, chromaSize.width]);
+  const luma = addPlanesInput(builder, 'luma', 1, size);
+  const chroma = addPlanesInput(builder, 'chroma', 2, chromaSize);
   const yuv = builder.addNode('Concat', [luma, addPlainResize(builder, chroma, 2, chromaSize, size)], {
     axis: 1,
   });

@@ -1,3 +1,4 @@
+import { roundUp } from '../../domain/geometry';
 import type { ComputeSession, Tensor } from '../../domain/ports/compute';
 
 /** Full-width strips of equal height, so that one compiled program serves them all. */
@@ -73,8 +74,4 @@ export function joinStrips(session: ComputeSession, plan: StripPlan, strips: Ten
   const plane = session.concatRows(trimmed);
   for (const strip of trimmed) strip.release();
   return plane;
-}
-
-export function roundUp(value: number, multiple: number): number {
-  return Math.ceil(value / multiple) * multiple;
 }
