@@ -51,7 +51,9 @@ def read_sequences(path: Path) -> list[np.ndarray]:
     return [frames[start : start + SEQUENCE_LENGTH].copy() for start in starts]
 
 
-def load_footage(directory: Path, split: str, rng: np.random.Generator) -> Footage:
+def load_footage(
+    directory: Path, split: str, rng: np.random.Generator, graphics_per_still: int = 1
+) -> Footage:
     """Loads one of `SPLITS` from `directory`/stills and `directory`/video."""
     is_validation = split == "validation"
     stills = [
@@ -67,7 +69,7 @@ def load_footage(directory: Path, split: str, rng: np.random.Generator) -> Foota
     ]
     return Footage(
         photographs=[convert_to_yuv(still) for still in stills],
-        graphics=[convert_to_yuv(draw_graphic(still, rng)) for still in stills],
+        graphics=[convert_to_yuv(draw_graphic(still, rng)) for still in stills * graphics_per_still],
         sequences=sequences,
     )
 

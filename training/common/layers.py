@@ -38,20 +38,24 @@ class TiledConv(nn.Conv2d):
 
 
 class ResidualBlock(nn.Module):
-    def __init__(self, channel_count: int) -> None:
+    """Two convolutions. The activation between them has `expansion` times `channel_count` channels."""
+
+    def __init__(self, channel_count: int, expansion: int) -> None:
         super().__init__()
-        self.first = TiledConv(channel_count, channel_count, 3)
-        self.second = TiledConv(channel_count, channel_count, 3)
+        self.first = TiledConv(channel_count, channel_count * expansion, 3)
+        self.second = TiledConv(channel_count * expansion, channel_count, 3)
 
     def forward(self, features: torch.Tensor) -> torch.Tensor:
         residual = self.second(self.first(features).relu_())
         return residual + crop_border(features, 0 if self.training else 2)
 
 
-def create_trunk(channel_count: int, layer_count: int, is_residual: bool) -> nn.Sequential:
+def create_trunk(
+    channel_count: int, layer_count: int, is_residual: bool, expansion: int = 1
+) -> nn.Sequential:
     """Returns `layer_count` 3x3 convolutions with their activations."""
     if is_residual:
-        return nn.Sequential(*(ResidualBlock(channel_count) for _ in range(layer_count // 2)))
+        return nn.Sequential(*(ResidualBlock(channel_count, expansion) for _ in range(layer_count // 2)))
     trunk = nn.Sequential(nn.ReLU())
     for _ in range(layer_count):
         convolution = TiledConv(channel_count, channel_count, 3)

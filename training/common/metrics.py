@@ -1,8 +1,17 @@
-"""Reports validation results."""
+"""Error measures for training and validation."""
 
 import torch
 
 from training.common.footage import SOURCE_KINDS
+
+
+def compute_log_error(error: torch.Tensor, floor: float) -> torch.Tensor:
+    """Returns the mean over patches of log(mean squared `error` + `floor`).
+
+    This is the mean PSNR up to sign and scale, so high-contrast patches do not dominate a batch.
+    `floor` limits the weight of patches that are already nearly exact.
+    """
+    return (error.square().mean((1, 2, 3)) + floor).log().mean()
 
 
 def measure_psnr(error: torch.Tensor) -> torch.Tensor:

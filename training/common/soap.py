@@ -1,6 +1,6 @@
 """The SOAP optimiser (Vyas et al. 2024, arXiv:2409.11321)."""
 
-from collections.abc import Iterable
+from collections import defaultdict
 
 import torch
 
@@ -15,26 +15,17 @@ def compute_eigenbasis(covariance: torch.Tensor) -> torch.Tensor:
     return torch.linalg.eigh(covariance.double() + ridge).eigenvectors.float()
 
 
-class Soap(torch.optim.Optimizer):
+class Soap:
     """Adam in the eigenbasis of each gradient's row and column covariance.
 
-    Every parameter is treated as a matrix [output channels, all other axes]. On networks this
-    small the preconditioner costs a few percent of a step.
+    Every parameter is treated as a matrix [output channels, all other axes].
     """
 
-    def __init__(self, parameters: Iterable[torch.nn.Parameter], weight_decay: float) -> None:
-        super().__init__(parameters, {"lr": 0.0, "weight_decay": weight_decay})
-
-    @torch.no_grad()
-    def step(self) -> None:
-        for group in self.param_groups:
-            for parameter in group["params"]:
-                if parameter.grad is not None:
-                    direction = self.compute_direction(parameter)
-                    parameter.mul_(1 - group["lr"] * group["weight_decay"])
-                    parameter.sub_(direction.view(parameter.shape), alpha=group["lr"])
+    def __init__(self) -> None:
+        self.state: dict[torch.nn.Parameter, dict] = defaultdict(dict)
 
     def compute_direction(self, parameter: torch.nn.Parameter) -> torch.Tensor:
+        """Consumes `parameter.grad`, and returns the update to subtract at a learning rate of 1."""
         gradient = parameter.grad.reshape(len(parameter), -1)
         state = self.state[parameter]
         if not state:
@@ -59,7 +50,7 @@ class Soap(torch.optim.Optimizer):
         state["variance"].lerp_((rows.T @ gradient @ columns).square_(), 1 - VARIANCE_DECAY)
         rotated = rows.T @ state["momentum"] @ columns / (state["variance"].sqrt() + EPSILON)
         bias_correction = (1 - VARIANCE_DECAY**step) ** 0.5 / (1 - MOMENTUM_DECAY**step)
-        return rows @ rotated @ columns.T * bias_correction
+        return (rows @ rotated @ columns.T * bias_correction).view(parameter.shape)
 
     @staticmethod
     def update_bases(state: dict) -> None:

@@ -1,69 +1,119 @@
-"""A training loop whose learning rate schedule follows the elapsed time."""
+"""Trains one model for a fixed time in several single-threaded processes.
+
+Each process applies its updates to shared weights without locking. Unlike an OpenMP team, this
+loses no speed to barriers when other programs compete for the cores.
+"""
 
 import argparse
 import copy
 import time
 from collections.abc import Callable
 from pathlib import Path
+from typing import Protocol
 
+import cv2
+import numpy as np
 import torch
+from torch import Tensor, multiprocessing, nn
 
 from training.common.soap import Soap
 
-WARMUP_STEPS = 100
+WARMUP_STEP_COUNT = 100
 DECAY_FRACTION = 0.7
-WEIGHT_DECAY = 0.005
-AVERAGE_INTERVAL_STEPS = 8
-AVERAGE_WEIGHT = 0.04
+WEIGHT_DECAY = 0.01
+AVERAGE_DECAY = 0.99
 CHECKPOINT_INTERVAL_SECONDS = 120
 
 
+class Task(Protocol):
+    def compute_loss(self, model: nn.Module) -> Tensor:
+        """Returns the loss on a new random batch."""
+
+
+TaskFactory = Callable[[argparse.Namespace, np.random.Generator], Task]
+
+
 def add_training_arguments(parser: argparse.ArgumentParser) -> None:
-    parser.add_argument("dataset_directory", type=Path)
-    parser.add_argument("checkpoint", type=Path, help="file that receives the weights")
     parser.add_argument("--minutes", type=float, required=True, help="wall-clock duration")
-    parser.add_argument("--learning-rate", type=float, default=3e-3)
+    parser.add_argument("--process-count", type=int, default=1)
+    parser.add_argument("--learning-rate", type=float, default=2e-3)
     parser.add_argument("--initial-checkpoint", type=Path, help="weights to start from")
 
 
-def train_network(
-    network: torch.nn.Module,
-    compute_loss: Callable[[], torch.Tensor],
+def limit_threads() -> None:
+    torch.set_num_threads(1)
+    torch.set_flush_denormal(True)
+    cv2.setNumThreads(0)
+
+
+def load_weights(model: nn.Module, checkpoint: Path) -> None:
+    model.load_state_dict(torch.load(checkpoint))
+
+
+def train_model(
+    model: nn.Module,
+    create_task: TaskFactory,
+    checkpoint: Path,
+    arguments: argparse.Namespace,
+    load_initial_weights: Callable[[nn.Module, Path], None] = load_weights,
+) -> None:
+    """Minimises the task's loss and saves a moving average of the weights as checkpoint."""
+    if arguments.initial_checkpoint:
+        load_initial_weights(model, arguments.initial_checkpoint)
+    model.to(memory_format=torch.channels_last).share_memory()
+    multiprocessing.spawn(run_worker, (model, create_task, checkpoint, arguments), arguments.process_count)
+
+
+def run_worker(
+    rank: int,
+    shared_model: nn.Module,
+    create_task: TaskFactory,
+    checkpoint: Path,
     arguments: argparse.Namespace,
 ) -> None:
-    """Minimises `compute_loss` and saves a moving average of the weights as the checkpoint."""
-    torch.set_flush_denormal(True)
-    network.to(memory_format=torch.channels_last)
-    average = copy.deepcopy(network).requires_grad_(False)
-    optimiser = Soap(network.parameters(), WEIGHT_DECAY)
+    limit_threads()
+    task = create_task(arguments, np.random.default_rng())
+    model = copy.deepcopy(shared_model)
+    average_model = copy.deepcopy(shared_model)
+    optimizer = Soap()
     start_time = checkpoint_time = time.monotonic()
-    step = 0
-
+    losses = []
+    step_count = 0
     while (progress := (time.monotonic() - start_time) / (arguments.minutes * 60)) < 1:
-        step += 1
-        schedule = min(step / WARMUP_STEPS, 1, (1 - progress) / DECAY_FRACTION)
-        optimiser.param_groups[0]["lr"] = arguments.learning_rate * schedule
-        optimiser.zero_grad()
-        compute_loss().backward()
-        torch.nn.utils.clip_grad_norm_(network.parameters(), 1.0)
-        optimiser.step()
-
-        if step % AVERAGE_INTERVAL_STEPS == 0:
-            for averaged, current in zip(average.parameters(), network.parameters(), strict=True):
-                averaged.lerp_(current.detach(), AVERAGE_WEIGHT)
+        step_count += 1
+        schedule = min(1, step_count / WARMUP_STEP_COUNT, (1 - progress) / DECAY_FRACTION)
+        blend_weights(model, shared_model, 1)
+        model.zero_grad()
+        loss = task.compute_loss(model)
+        loss.backward()
+        if nn.utils.clip_grad_norm_(model.parameters(), 1).isfinite():
+            apply_gradients(shared_model, model, optimizer, arguments.learning_rate * schedule)
+        if rank > 0:
+            continue
+        losses.append(loss.item())
+        blend_weights(average_model, shared_model, 1 - AVERAGE_DECAY)
         if time.monotonic() - checkpoint_time > CHECKPOINT_INTERVAL_SECONDS:
-            checkpoint_time = time.monotonic()
-            torch.save(average.state_dict(), arguments.checkpoint)
-            print(f"step {step}, {progress:.0%}", flush=True)
+            print(f"{progress:.0%} step {step_count} loss {np.mean(losses):.4f}", flush=True)
+            save_checkpoint(average_model, checkpoint)
+            checkpoint_time, losses = time.monotonic(), []
+    if rank == 0:
+        save_checkpoint(average_model, checkpoint)
+    print(f"process {rank} finished after {step_count} steps")
 
-    torch.save(average.state_dict(), arguments.checkpoint)
-    print(f"finished after {step} steps")
+
+@torch.no_grad()
+def blend_weights(target: nn.Module, source: nn.Module, weight: float) -> None:
+    for parameter, value in zip(target.parameters(), source.parameters(), strict=True):
+        parameter.lerp_(value, weight)
 
 
-def compute_log_error(error: torch.Tensor, floor: float) -> torch.Tensor:
-    """Returns the mean over patches of log(mean squared `error` + `floor`).
+@torch.no_grad()
+def apply_gradients(target: nn.Module, source: nn.Module, optimizer: Soap, learning_rate: float) -> None:
+    for shared, local in zip(target.parameters(), source.parameters(), strict=True):
+        shared -= learning_rate * (optimizer.compute_direction(local) + WEIGHT_DECAY * local)
 
-    This is the mean PSNR up to sign and scale, so high-contrast patches do not dominate a batch.
-    `floor` limits the weight of patches that are already nearly exact.
-    """
-    return (error.square().mean((1, 2, 3)) + floor).log().mean()
+
+def save_checkpoint(model: nn.Module, path: Path) -> None:
+    temporary_path = path.with_suffix(".partial")
+    torch.save(model.state_dict(), temporary_path)
+    temporary_path.replace(path)

@@ -1,11 +1,14 @@
 """Trains the denoiser of one accuracy level."""
 
+import argparse
+
 import numpy as np
 import torch
 
 from training.common.arguments import create_network_parser
 from training.common.layers import crop_border
-from training.common.trainer import add_training_arguments, compute_log_error, train_network
+from training.common.metrics import compute_log_error
+from training.common.trainer import add_training_arguments, train_model
 from training.denoise.network import DenoiseNetwork
 
 BATCH_SIZE = 10
@@ -29,26 +32,24 @@ def sample_patch(examples: np.ndarray, rng: np.random.Generator) -> np.ndarray:
     return patch[:, [*phases.ravel(), *rng.permutation([4, 5])]]
 
 
-def main() -> None:
-    parser = create_network_parser(__doc__)
-    add_training_arguments(parser)
-    arguments = parser.parse_args()
-    torch.set_num_threads(1)
+class DenoiseTask:
+    def __init__(self, arguments: argparse.Namespace, rng: np.random.Generator) -> None:
+        self.examples = np.asarray(np.load(arguments.dataset_directory / "train.npy", mmap_mode="r"))
+        self.rng = rng
 
-    network = DenoiseNetwork(arguments.accuracy)
-    if arguments.initial_checkpoint:
-        network.load_state_dict(torch.load(arguments.initial_checkpoint))
-    examples = np.asarray(np.load(arguments.dataset_directory / "train.npy", mmap_mode="r"))
-    examples = examples[:, : 2 + network.neighbor_count]
-    rng = np.random.default_rng()
-
-    def compute_loss() -> torch.Tensor:
-        patches = np.stack([sample_patch(examples, rng) for _ in range(BATCH_SIZE)], 1)
+    def compute_loss(self, model: DenoiseNetwork) -> torch.Tensor:
+        examples = self.examples[:, : 2 + model.neighbor_count]
+        patches = np.stack([sample_patch(examples, self.rng) for _ in range(BATCH_SIZE)], 1)
         clean, current, *neighbors = torch.from_numpy(np.ascontiguousarray(patches)) / 255
-        error = network(current, neighbors) - crop_border(clean, 1)
+        error = model(current, neighbors) - crop_border(clean, 1)
         return compute_log_error(crop_border(error, 1), ERROR_FLOOR)
 
-    train_network(network, compute_loss, arguments)
+
+def main() -> None:
+    parser = create_network_parser(__doc__, "dataset_directory", "checkpoint")
+    add_training_arguments(parser)
+    arguments = parser.parse_args()
+    train_model(DenoiseNetwork(arguments.accuracy), DenoiseTask, arguments.checkpoint, arguments)
 
 
 if __name__ == "__main__":

@@ -16,8 +16,8 @@ from onnx import numpy_helper
 from onnx.reference import ReferenceEvaluator
 from torch import Tensor, nn
 
-from .interpolator import Synthesizer, load_networks
-from .motion import STATE_CHANNEL_COUNT, MotionStep
+from .interpolator import load_synthesizer
+from .motion import FULL_ARCHITECTURE, SMALL_ARCHITECTURE, STATE_CHANNEL_COUNT, load_motion_step
 from .rendering import ChromaRenderer
 from .synthesis import BLEND_FEATURE_COUNT, FIELD_LAYOUT
 from .trajectory import TRAJECTORY_LAYOUT
@@ -57,10 +57,13 @@ class Part:
         return inputs
 
 
-def list_parts(motion: MotionStep, model: Synthesizer) -> list[Part]:
+def list_parts(work_directory: Path) -> list[Part]:
+    model = load_synthesizer(work_directory)
+    estimate = ["refined_flow", "refined_state"]
     planes = ["flows", "outer_flows", "weight", "sharpening", "softness", "stillness", "blurred"]
     return [
-        Part("motion", motion, ["refined_flow", "refined_state"]),
+        Part(FULL_ARCHITECTURE.name, load_motion_step(FULL_ARCHITECTURE, work_directory), estimate),
+        Part(SMALL_ARCHITECTURE.name, load_motion_step(SMALL_ARCHITECTURE, work_directory), estimate),
         Part("trajectory", model.trajectory, ["trajectories"]),
         Part("blend", model.blend, ["fields", "features"]),
         Part("align", model.align, ["aligned_fields"]),
@@ -129,5 +132,5 @@ if __name__ == "__main__":
     parser.add_argument("work_directory", type=Path)
     parser.add_argument("output_directory", type=Path)
     arguments = parser.parse_args()
-    for part in list_parts(*load_networks(arguments.work_directory)):
+    for part in list_parts(arguments.work_directory):
         export_part(part, arguments.output_directory)

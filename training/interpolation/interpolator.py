@@ -9,7 +9,7 @@ from torch import Tensor, nn
 from torch.nn import functional
 
 from .layers import apply_low_pass, create_grid, create_pixel_size, resize
-from .motion import MotionStep, estimate_motion
+from .motion import MotionStep, estimate_motion, refine_motion
 from .rendering import DetailNetwork, FieldDecoder, LumaRenderer
 from .synthesis import AlignNetwork, BlendNetwork, warp_pair
 from .trajectory import TrajectoryNetwork
@@ -47,10 +47,15 @@ class Prediction:
 
 
 @torch.no_grad()
-def analyze_frames(motion: MotionStep, frames: Tensor) -> list[Window]:
-    """Returns the window of each pair in frames, which are YUV 4:4:4 with sides divisible by 8."""
+def analyze_frames(motion: MotionStep, frames: Tensor, finest_step: MotionStep | None = None) -> list[Window]:
+    """Returns the window of each pair in frames, which are YUV 4:4:4 with sides divisible by 8.
+
+    finest_step, if given, replaces motion on the finest pyramid level.
+    """
     images = functional.avg_pool2d(torch.cat([apply_low_pass(frames[:, :1]), frames[:, 1:]], 1), 2)
-    flows, states = estimate_motion(motion, images[:-1], images[1:])[0]
+    (flows, states), coarser, *_ = estimate_motion(motion, images[:-1], images[1:])
+    if finest_step:
+        flows, states = refine_motion(finest_step, images[:-1], images[1:], *coarser)
     windows = []
     for index in range(len(flows)):
         frame_indices = torch.arange(index - 1, index + 3).clamp(0, len(frames) - 1)
@@ -109,8 +114,7 @@ class Synthesizer(nn.Module):
         return [Prediction(luma, stillness=controls[3]) for luma in lumas]
 
 
-def load_networks(work_directory: Path) -> tuple[MotionStep, Synthesizer]:
-    motion, synthesizer = MotionStep(), Synthesizer()
-    motion.load_state_dict(torch.load(work_directory / "motion.pt"))
+def load_synthesizer(work_directory: Path) -> Synthesizer:
+    synthesizer = Synthesizer()
     synthesizer.load_state_dict(torch.load(work_directory / "synthesis.pt"))
-    return motion, synthesizer
+    return synthesizer

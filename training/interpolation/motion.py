@@ -1,8 +1,11 @@
-"""The motion network: one pyramid step, shared by all levels.
+"""The motion network: one pyramid step, whose weights serve any level.
 
 The flow is anchored halfway between the two frames. The content at grid position x is found at
 x - flow in the first frame and at x + flow in the second. One flow cell covers 2x2 level pixels.
 """
+
+from dataclasses import dataclass
+from pathlib import Path
 
 import torch
 from torch import Tensor, nn
@@ -31,19 +34,40 @@ STATE_CHANNEL_COUNT = 12
 
 MINIMUM_LEVEL_SIZE = 12
 
-NEIGHBOUR_OFFSETS = [(2, 0), (-2, 0), (0, 2), (0, -2), (4, 4), (-4, 4), (4, -4), (-4, -4)]
-"""Cells whose vectors are tried as candidates, which moves a motion boundary to an object edge."""
-
-CANDIDATE_COUNT = len(NEIGHBOUR_OFFSETS) + 2
-
-
-def list_shifts(radius: int) -> list[tuple[float, float]]:
-    steps = range(-radius, radius + 1)
-    return [(x, y) for y in steps for x in steps]
-
-
-LUMA_SHIFTS = [*list_shifts(2), (0.5, 0), (-0.5, 0), (0, 0.5), (0, -0.5)]
 CHROMA_SHIFTS = [(0, 0), (1, 0), (-1, 0), (0, 1), (0, -1)]
+
+
+@dataclass(frozen=True)
+class MotionArchitecture:
+    name: str
+    search_radius: int
+    neighbour_offsets: list[tuple[int, int]]
+    """Cells whose vectors are tried as candidates, which moves a motion boundary to an object edge."""
+    channel_count: int
+    context_channel_count: int
+
+
+FULL_ARCHITECTURE = MotionArchitecture(
+    name="motion",
+    search_radius=2,
+    neighbour_offsets=[(2, 0), (-2, 0), (0, 2), (0, -2), (4, 4), (-4, 4), (4, -4), (-4, -4)],
+    channel_count=32,
+    context_channel_count=56,
+)
+
+SMALL_ARCHITECTURE = MotionArchitecture(
+    name="motion-small",
+    search_radius=1,
+    neighbour_offsets=[(3, 0), (-3, 0), (0, 3), (0, -3)],
+    channel_count=16,
+    context_channel_count=16,
+)
+"""Normal accuracy uses it on the finest level, which holds three quarters of the pyramid's pixels."""
+
+
+def list_luma_shifts(radius: int) -> list[tuple[float, float]]:
+    steps = range(-radius, radius + 1)
+    return [(x, y) for y in steps for x in steps] + [(0.5, 0), (-0.5, 0), (0, 0.5), (0, -0.5)]
 
 
 def create_difference_kernel(shifts: list[tuple[float, float]], radius: int) -> Tensor:
@@ -80,32 +104,37 @@ class LucasKanade(nn.Module):
 class MotionStep(nn.Module):
     """Refines a flow from fixed matching evidence, so the weights only learn how to weigh it."""
 
-    def __init__(self):
+    def __init__(self, architecture: MotionArchitecture):
         super().__init__()
-        shifts = torch.tensor(LUMA_SHIFTS).T
+        self.architecture = architecture
+        luma_shifts = list_luma_shifts(architecture.search_radius)
+        shifts = torch.tensor(luma_shifts).T
         constants = {
-            "luma_kernel": create_difference_kernel(LUMA_SHIFTS, 2),
+            "luma_kernel": create_difference_kernel(luma_shifts, architecture.search_radius),
             "chroma_kernel": create_difference_kernel(CHROMA_SHIFTS, 1),
             "shift_kernel": torch.cat([shifts, torch.ones_like(shifts[:1])])[..., None, None],
         }
         for name, value in constants.items():
             self.register_buffer(name, value, persistent=False)
         self.lucas_kanade = LucasKanade()
-        cost_count = len(LUMA_SHIFTS) + len(CHROMA_SHIFTS) + CANDIDATE_COUNT
-        input_count = cost_count + 2 * (CANDIDATE_COUNT - 1) + 15 + STATE_CHANNEL_COUNT
+        candidate_count = len(architecture.neighbour_offsets) + 2
+        cost_count = len(luma_shifts) + len(CHROMA_SHIFTS) + candidate_count
+        input_count = cost_count + 2 * (candidate_count - 1) + 15 + STATE_CHANNEL_COUNT
+        channel_count = architecture.channel_count
         self.encoder = nn.Sequential(
-            create_convolution(input_count, 48, size=1),
-            create_convolution(48, 32, size=1),
-            ContextBlock(32, 56),
+            create_convolution(input_count, channel_count * 3 // 2, size=1),
+            create_convolution(channel_count * 3 // 2, channel_count, size=1),
+            ContextBlock(channel_count, architecture.context_channel_count),
         )
-        self.decoder = nn.Sequential(create_convolution(32, 32), create_convolution(32, 32))
-        self.output_counts = [CANDIDATE_COUNT, 2, 1, 1, STATE_CHANNEL_COUNT]
-        self.head = create_head(32, sum(self.output_counts))
+        self.decoder = nn.Sequential(*(create_convolution(channel_count, channel_count) for _ in range(2)))
+        self.output_counts = [candidate_count, 2, 1, 1, STATE_CHANNEL_COUNT]
+        self.head = create_head(channel_count, sum(self.output_counts))
         self.head.bias.data[0] = 1.5
 
     def match_locally(self, first: Tensor, second: Tensor) -> tuple[list[Tensor], Tensor, Tensor]:
         """Compares two aligned images. Returns features and two proposed corrections in pixels."""
-        lumas = pad_edges(concatenate_features([first[:, :1], second[:, :1]]), 2)
+        lumas = concatenate_features([first[:, :1], second[:, :1]])
+        lumas = pad_edges(lumas, self.architecture.search_radius)
         costs = average_window(functional.conv2d(lumas, self.luma_kernel).abs(), 2, 2)
         likelihood = torch.exp(encode_cost(average_window(costs, 3, 1)) * -7)
         moments = functional.conv2d(likelihood, self.shift_kernel)
@@ -142,7 +171,7 @@ class MotionStep(nn.Module):
         features, best_shift, subpixel_shift = self.match_locally(
             sample(first, pixel_grid - pixel_flow), sample(second, pixel_grid + pixel_flow)
         )
-        candidates = list_candidates(flow)
+        candidates = list_candidates(flow, self.architecture.neighbour_offsets)
         differences = [
             sample(first, cell_grid - candidate) - sample(second, cell_grid + candidate)
             for candidate in candidates
@@ -171,12 +200,12 @@ class MotionStep(nn.Module):
         return flow + (torch.cat(selection, 1) + correction) * pixel_size, state
 
 
-def list_candidates(flow: Tensor) -> list[Tensor]:
+def list_candidates(flow: Tensor, neighbour_offsets: list[tuple[int, int]]) -> list[Tensor]:
     """Returns the flow itself, zero motion (for overlays) and the neighbours' vectors."""
     margin = 5
     padded = pad_edges(flow, margin)
     neighbours = [
-        padded[:, :, margin + y : y - margin, margin + x : x - margin] for x, y in NEIGHBOUR_OFFSETS
+        padded[:, :, margin + y : y - margin, margin + x : x - margin] for x, y in neighbour_offsets
     ]
     return [flow, flow * 0, *neighbours]
 
@@ -190,20 +219,33 @@ def build_pyramid(image: Tensor) -> list[Tensor]:
     return levels
 
 
+def refine_motion(
+    step: MotionStep, first: Tensor, second: Tensor, flow: Tensor, state: Tensor
+) -> tuple[Tensor, Tensor]:
+    """Returns the flow and state of one pyramid level, given those of the coarser level."""
+    height, width = first.shape[2:]
+    cell_size = (height // 2, width // 2)
+    return step(
+        first,
+        second,
+        resize(flow.detach(), cell_size),
+        resize(state, cell_size),
+        create_grid(height, width),
+        create_pixel_size(height, width),
+    )
+
+
 def estimate_motion(step: MotionStep, first: Tensor, second: Tensor) -> list[tuple[Tensor, Tensor]]:
     """Returns the flow and state of every pyramid level, from fine to coarse."""
-    flow = torch.zeros(len(first), 2, 1, 1)
-    state = torch.zeros(len(first), STATE_CHANNEL_COUNT, 1, 1)
-    results = []
+    estimate = torch.zeros(len(first), 2, 1, 1), torch.zeros(len(first), STATE_CHANNEL_COUNT, 1, 1)
+    estimates = []
     for level in reversed(build_pyramid(torch.cat([first, second]))):
-        height, width = level.shape[2:]
-        cell_size = (height // 2, width // 2)
-        flow, state = step(
-            *level.chunk(2),
-            resize(flow.detach(), cell_size),
-            resize(state, cell_size),
-            create_grid(height, width),
-            create_pixel_size(height, width),
-        )
-        results.append((flow, state))
-    return results[::-1]
+        estimate = refine_motion(step, *level.chunk(2), *estimate)
+        estimates.append(estimate)
+    return estimates[::-1]
+
+
+def load_motion_step(architecture: MotionArchitecture, work_directory: Path) -> MotionStep:
+    step = MotionStep(architecture).to(memory_format=torch.channels_last)
+    step.load_state_dict(torch.load(work_directory / f"{architecture.name}.pt"))
+    return step

@@ -1,20 +1,22 @@
 """Trains the motion network on generated scenes and on real clips with a teacher flow.
 
-Usage: python -m training.interpolation.train_motion WORK_DIRECTORY
+Usage: python -m training.interpolation.train_motion WORK_DIRECTORY --minutes MINUTES
 """
 
-from pathlib import Path
+import argparse
 
 import numpy as np
 import torch
 from torch import Tensor
 
+from training.common.arguments import create_parser
+from training.common.trainer import add_training_arguments, train_model
+
 from .footage import load_clips, load_stills
 from .layers import average_window, create_grid, create_pixel_size, resize, sample, upsample
-from .motion import MotionStep, estimate_motion
+from .motion import FULL_ARCHITECTURE, MotionStep, estimate_motion
 from .samples import ClipSampler, FlowTeacher, augment_frames, convert_frames
 from .scenes import SceneGenerator
-from .trainer import create_parser, train_model
 
 CROP_SIZE = 96
 GENERATED_COUNT = 2
@@ -25,10 +27,12 @@ PHOTOMETRIC_WEIGHT = 0.7
 
 
 class MotionTask:
-    def __init__(self, work_directory: Path, random: np.random.Generator):
+    def __init__(self, arguments: argparse.Namespace, random: np.random.Generator):
         self.random = random
-        self.scenes = SceneGenerator(load_stills(work_directory), CROP_SIZE, random, overlay_probability=0.17)
-        self.clips = ClipSampler(load_clips(work_directory), random)
+        self.scenes = SceneGenerator(
+            load_stills(arguments.work_directory), CROP_SIZE, random, overlay_probability=0.17
+        )
+        self.clips = ClipSampler(load_clips(arguments.work_directory), random)
         self.teacher = FlowTeacher()
 
     def create_generated_sample(self) -> tuple[np.ndarray, np.ndarray]:
@@ -53,33 +57,38 @@ class MotionTask:
 
     def compute_loss(self, model: MotionStep) -> Tensor:
         frames, target_flows = self.create_batch()
-        first, middle, second = frames.unbind(1)
-        levels = estimate_motion(model, first, second)
+        return compute_motion_loss(estimate_motion(model, frames[:, 0], frames[:, 2]), frames, target_flows)
 
-        target = (target_flows[:, 2:] - target_flows[:, :2]) / CROP_SIZE
-        # The teacher is often wrong at occlusions, so real samples lean on the photometric loss.
-        sample_weights = torch.tensor([1] * GENERATED_COUNT + [0.5] * REAL_COUNT).view(-1, 1, 1, 1)
-        # A wrong vector costs most where a cross-fade would be wrong.
-        fade_error = (middle - (first + second) / 2).abs().sum(1, keepdim=True)
-        importance = sample_weights * (0.5 + (average_window(fade_error, 4, 2) * 14).clamp(max=2))
-        loss = 0
-        for (flow, _), weight in zip(levels, LEVEL_WEIGHTS, strict=True):
-            target, importance = resize(target, flow.shape[2:]), resize(importance, flow.shape[2:])
-            error = (flow - target) * 2 / create_pixel_size(*flow.shape[2:])
-            loss += weight * ((error.square().sum(1) + 1e-3) ** 0.35 * importance[:, 0]).mean()
 
-        flow, state = levels[0]
-        grid, flow = create_grid(CROP_SIZE, CROP_SIZE), upsample(flow)
-        prediction = torch.lerp(
-            sample(first[:, :1], grid - flow),
-            sample(second[:, :1], grid + flow),
-            torch.sigmoid(upsample(state[:, :1])),
-        )
-        squared_error = (prediction - middle[:, :1]).square().mean((1, 2, 3))
-        return loss + PHOTOMETRIC_WEIGHT * torch.log1p(squared_error / 3e-4).mean()
+def compute_motion_loss(levels: list[tuple[Tensor, Tensor]], frames: Tensor, target_flows: Tensor) -> Tensor:
+    """levels holds the flow and state of the finest pyramid level, then of any coarser ones."""
+    first, middle, second = frames.unbind(1)
+    target = (target_flows[:, 2:] - target_flows[:, :2]) / CROP_SIZE
+    # The teacher is often wrong at occlusions, so real samples lean on the photometric loss.
+    sample_weights = torch.tensor([1] * GENERATED_COUNT + [0.5] * REAL_COUNT).view(-1, 1, 1, 1)
+    # A wrong vector costs most where a cross-fade would be wrong.
+    fade_error = (middle - (first + second) / 2).abs().sum(1, keepdim=True)
+    importance = sample_weights * (0.5 + (average_window(fade_error, 4, 2) * 14).clamp(max=2))
+    loss = 0
+    for (flow, _), weight in zip(levels, LEVEL_WEIGHTS, strict=False):
+        target, importance = resize(target, flow.shape[2:]), resize(importance, flow.shape[2:])
+        error = (flow - target) * 2 / create_pixel_size(*flow.shape[2:])
+        loss += weight * ((error.square().sum(1) + 1e-3) ** 0.35 * importance[:, 0]).mean()
+
+    flow, state = levels[0]
+    grid, flow = create_grid(CROP_SIZE, CROP_SIZE), upsample(flow)
+    prediction = torch.lerp(
+        sample(first[:, :1], grid - flow),
+        sample(second[:, :1], grid + flow),
+        torch.sigmoid(upsample(state[:, :1])),
+    )
+    squared_error = (prediction - middle[:, :1]).square().mean((1, 2, 3))
+    return loss + PHOTOMETRIC_WEIGHT * torch.log1p(squared_error / 3e-4).mean()
 
 
 if __name__ == "__main__":
-    arguments = create_parser(__doc__).parse_args()
-    torch.manual_seed(arguments.seed)
-    train_model(MotionStep(), MotionTask, arguments.work_directory / "motion.pt", arguments)
+    parser = create_parser(__doc__, "work_directory")
+    add_training_arguments(parser)
+    arguments = parser.parse_args()
+    checkpoint = arguments.work_directory / f"{FULL_ARCHITECTURE.name}.pt"
+    train_model(MotionStep(FULL_ARCHITECTURE), MotionTask, checkpoint, arguments)

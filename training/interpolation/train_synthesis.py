@@ -1,23 +1,25 @@
 """Trains the networks that follow motion estimation, on flows from the trained motion network.
 
-Usage: python -m training.interpolation.train_synthesis WORK_DIRECTORY
+Usage: python -m training.interpolation.train_synthesis WORK_DIRECTORY --minutes MINUTES
 """
 
+import argparse
 from collections import deque
 from dataclasses import dataclass
-from pathlib import Path
 
 import numpy as np
 import torch
 from torch import Tensor
 
+from training.common.arguments import create_parser
+from training.common.trainer import add_training_arguments, train_model
+
 from .footage import load_clips, load_stills
 from .interpolator import Crop, Synthesizer, Window, analyze_frames
 from .losses import SynthesisLoss
-from .motion import MotionStep
+from .motion import FULL_ARCHITECTURE, load_motion_step
 from .samples import ClipSampler, augment_frames, convert_frames
 from .scenes import SceneGenerator
-from .trainer import create_parser, train_model
 
 WINDOW_SIZE = 192
 CROP_SIZE = 96
@@ -39,14 +41,13 @@ class Example:
 
 
 class SynthesisTask:
-    def __init__(self, work_directory: Path, random: np.random.Generator):
+    def __init__(self, arguments: argparse.Namespace, random: np.random.Generator):
         self.random = random
         self.scenes = SceneGenerator(
-            load_stills(work_directory), WINDOW_SIZE, random, overlay_probability=0.3
+            load_stills(arguments.work_directory), WINDOW_SIZE, random, overlay_probability=0.3
         )
-        self.clips = ClipSampler(load_clips(work_directory), random)
-        self.motion = MotionStep().to(memory_format=torch.channels_last)
-        self.motion.load_state_dict(torch.load(work_directory / "motion.pt"))
+        self.clips = ClipSampler(load_clips(arguments.work_directory), random)
+        self.motion = load_motion_step(FULL_ARCHITECTURE, arguments.work_directory)
         self.examples = deque((self.create_example() for _ in range(40)), REPLAY_CAPACITY)
 
     def render_generated_frames(self) -> tuple[np.ndarray, list[float]]:
@@ -127,6 +128,7 @@ def create_crop(corners: list[np.ndarray]) -> Crop:
 
 
 if __name__ == "__main__":
-    arguments = create_parser(__doc__).parse_args()
-    torch.manual_seed(arguments.seed)
+    parser = create_parser(__doc__, "work_directory")
+    add_training_arguments(parser)
+    arguments = parser.parse_args()
     train_model(Synthesizer(), SynthesisTask, arguments.work_directory / "synthesis.pt", arguments)

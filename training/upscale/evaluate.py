@@ -10,7 +10,7 @@ from training.upscale.dataset import TilePairs, resize_lanczos
 from training.upscale.network import UpscaleNetwork, load_network
 
 # At least the radius of every network.
-PADDING = 12
+PADDING = 16
 # Output pixels this close to the edge contain parts of the adjacent tiles of the mosaic.
 BORDER = 12
 

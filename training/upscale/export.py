@@ -44,7 +44,7 @@ def export_network(network: UpscaleNetwork, path: Path) -> None:
         path,
         factor=network.factor,
         radius=radius,
-        channel_count=network.stem.out_channels,
+        channel_count=network.max_channel_count,
         multiply_adds=count_weights(network),
     )
 

@@ -20,6 +20,7 @@ class Architecture:
     channel_count: int
     layer_count: int
     is_residual: bool = False
+    expansion: int = 1
     stem_kernel_size: int = 5
     head_kernel_size: int = 3
 
@@ -27,7 +28,7 @@ class Architecture:
 ARCHITECTURES = {
     "normal": Architecture(channel_count=8, layer_count=4),
     "medium": Architecture(channel_count=16, layer_count=3),
-    "high": Architecture(channel_count=24, layer_count=8, is_residual=True),
+    "high": Architecture(channel_count=16, layer_count=12, is_residual=True, expansion=2),
 }
 
 
@@ -55,8 +56,11 @@ class UpscaleNetwork(nn.Module):
         architecture = get_architecture(accuracy, factor)
         channel_count = architecture.channel_count
         self.factor = factor
+        self.max_channel_count = max(channel_count * architecture.expansion, factor**2)
         self.stem = ZeroSumConv(1, channel_count, architecture.stem_kernel_size)
-        self.trunk = create_trunk(channel_count, architecture.layer_count, architecture.is_residual)
+        self.trunk = create_trunk(
+            channel_count, architecture.layer_count, architecture.is_residual, architecture.expansion
+        )
         self.head = TiledConv(channel_count, factor**2, architecture.head_kernel_size)
         self.interpolation = ZeroSumConv(1, factor**2, INTERPOLATION_KERNEL_SIZE, bias=False)
         self.register_buffer("bicubic", create_bicubic_kernels(factor), persistent=False)
@@ -77,18 +81,23 @@ class UpscaleNetwork(nn.Module):
         return functional.pixel_shuffle(phases, self.factor)
 
 
+def get_factor(weights: dict[str, torch.Tensor]) -> int:
+    return math.isqrt(len(weights["head.bias"]))
+
+
 def load_network(checkpoint: Path, accuracy: str) -> UpscaleNetwork:
     weights = torch.load(checkpoint)
-    network = UpscaleNetwork(accuracy, math.isqrt(len(weights["head.bias"])))
+    network = UpscaleNetwork(accuracy, get_factor(weights))
     network.load_state_dict(weights)
     return network.eval()
 
 
-def transfer_weights(source: UpscaleNetwork, target: UpscaleNetwork) -> None:
-    """Copies `source` into `target`, interpolating the output phases where the factors differ."""
-    weights = source.state_dict()
+def transfer_weights(target: UpscaleNetwork, checkpoint: Path) -> None:
+    """Loads `checkpoint` into `target`, interpolating the output phases where the factors differ."""
+    weights = torch.load(checkpoint)
+    factor = get_factor(weights)
     for name in ("head.weight", "head.bias", "interpolation.weight"):
-        phases = weights[name].reshape(1, source.factor, source.factor, -1).permute(0, 3, 1, 2)
+        phases = weights[name].reshape(1, factor, factor, -1).permute(0, 3, 1, 2)
         phases = functional.interpolate(phases, target.factor, mode="bilinear")
         weights[name] = phases.permute(0, 2, 3, 1).reshape(-1, *weights[name].shape[1:])
     target.load_state_dict(weights)

@@ -17,17 +17,20 @@ from training.common.footage import (
     sample_sequence,
     split_mosaic,
 )
+from training.upscale.dataset import ERROR_CELL_SIZE
 
 GRID_SIZE = 6
 SCALE_FILTERS = ("bicubic", "area", "lanczos", "bilinear")
-CLEAN_FILTER_PROBABILITIES = (0.7, 0.14, 0.12, 0.04)
-COMPRESSED_FILTER_PROBABILITIES = (0.3, 0.55, 0.08, 0.07)
-CRF_RANGE = (18, 29)
+HIGH_QUALITY_FILTER_PROBABILITIES = (0.7, 0.14, 0.12, 0.04)
+LOW_QUALITY_FILTER_PROBABILITIES = (0.3, 0.55, 0.08, 0.07)
+HIGH_QUALITY_CRF_RANGE = (1, 12)
+LOW_QUALITY_CRF_RANGE = (18, 29)
 FRAMES_PER_COMPRESSED_MOSAIC = 2
 OVERLAY_PROBABILITY = 0.12
+GRAPHICS_PER_STILL = 4
 
-# Scale: (clean mosaic count, compressed mosaic count).
-MOSAIC_COUNTS = {1.5: (30, 8), 2: (90, 50), 3: (40, 14), 4: (90, 26)}
+# Scale: the counts of uncompressed, high-quality and low-quality mosaics.
+MOSAIC_COUNTS = {1.5: (40, 16, 18), 2: (120, 56, 88), 3: (60, 22, 26), 4: (130, 45, 50)}
 
 # Name: (scale, filter, CRF or None for no compression).
 VALIDATION_CASES = {
@@ -75,18 +78,31 @@ def generate_pairs(
     )
 
 
+def measure_cell_errors(degraded: np.ndarray, clean: np.ndarray) -> np.ndarray:
+    """Returns the mean squared error of bicubic interpolation in each cell of one tile."""
+    error = cv2.resize(degraded, clean.shape, interpolation=cv2.INTER_CUBIC).astype(np.float32) - clean
+    cell_count = len(degraded) // ERROR_CELL_SIZE
+    return cv2.resize(error**2, (cell_count, cell_count), interpolation=cv2.INTER_AREA)
+
+
 def write_training_set(footage: Footage, scale: float, directory: Path) -> None:
     rng = np.random.default_rng(round(scale * 10))
-    clean_count, compressed_count = MOSAIC_COUNTS[scale]
+    uncompressed_count, high_quality_count, low_quality_count = MOSAIC_COUNTS[scale]
+    high_quality_crfs = [None] * uncompressed_count + [
+        *rng.uniform(*HIGH_QUALITY_CRF_RANGE, high_quality_count)
+    ]
+    low_quality_crfs = rng.uniform(*LOW_QUALITY_CRF_RANGE, low_quality_count)
+    degradations = [(crf, HIGH_QUALITY_FILTER_PROBABILITIES) for crf in high_quality_crfs]
+    degradations += [(crf, LOW_QUALITY_FILTER_PROBABILITIES) for crf in low_quality_crfs]
     pairs = []
-    for crf in [None] * clean_count + list(rng.uniform(*CRF_RANGE, compressed_count)):
-        probabilities = COMPRESSED_FILTER_PROBABILITIES if crf else CLEAN_FILTER_PROBABILITIES
+    for crf, probabilities in degradations:
         scale_filter = rng.choice(SCALE_FILTERS, p=probabilities)
         kinds = rng.choice(SOURCE_KINDS, GRID_SIZE**2, p=SOURCE_PROBABILITIES)
         pairs.append(generate_pairs(footage, kinds, scale, scale_filter, crf, rng))
-    degraded, clean = zip(*pairs, strict=True)
-    np.save(directory / f"train-{scale}x-degraded.npy", np.concatenate(degraded))
-    np.save(directory / f"train-{scale}x-clean.npy", np.concatenate(clean))
+    degraded, clean = map(np.concatenate, zip(*pairs, strict=True))
+    errors = np.stack(list(map(measure_cell_errors, degraded, clean)))
+    for name, array in {"degraded": degraded, "clean": clean, "errors": errors}.items():
+        np.save(directory / f"train-{scale}x-{name}.npy", array)
 
 
 def write_validation_sets(footage: Footage, directory: Path) -> None:

@@ -11,6 +11,8 @@ export interface InterpolationLayout {
   cellSize: Size;
   /** Size of the fields from which a frame is rendered. */
   fieldSize: Size;
+  /** The model for the finest pyramid level, which holds three quarters of the pyramid's pixels. */
+  finestMotionModel: 'motion' | 'motion-small';
   usesAlignNetwork: boolean;
   usesDetailNetwork: boolean;
   /** The luma rows that each rendering run covers. */
@@ -18,10 +20,25 @@ export interface InterpolationLayout {
 }
 
 const ACCURACY_PROFILES = {
-  normal: { maxImagePixelCount: 384 * 216, usesAlignNetwork: false, usesDetailNetwork: false },
-  medium: { maxImagePixelCount: 640 * 360, usesAlignNetwork: true, usesDetailNetwork: false },
-  high: { maxImagePixelCount: 960 * 540, usesAlignNetwork: true, usesDetailNetwork: true },
-} satisfies Record<Accuracy, unknown>;
+  normal: {
+    maxImagePixelCount: 384 * 216,
+    finestMotionModel: 'motion-small',
+    usesAlignNetwork: false,
+    usesDetailNetwork: false,
+  },
+  medium: {
+    maxImagePixelCount: 640 * 360,
+    finestMotionModel: 'motion',
+    usesAlignNetwork: true,
+    usesDetailNetwork: false,
+  },
+  high: {
+    maxImagePixelCount: 960 * 540,
+    finestMotionModel: 'motion',
+    usesAlignNetwork: true,
+    usesDetailNetwork: true,
+  },
+} as const satisfies Record<Accuracy, unknown>;
 
 /** Up to 1080p, a frame renders in one run. Its widest tensor, 10 floats a pixel, then takes 80 MiB. */
 const MAX_WHOLE_PIXEL_COUNT = 1920 * 1088;

@@ -2,7 +2,17 @@ import type { Model } from '../../domain/graph/graph';
 import type { ModelLoader } from '../../domain/ports/compute';
 
 /** The parts that training/interpolation/export.py writes. */
-const MODEL_NAMES = ['motion', 'trajectory', 'blend', 'align', 'decode', 'luma', 'chroma', 'detail'] as const;
+const MODEL_NAMES = [
+  'motion',
+  'motion-small',
+  'trajectory',
+  'blend',
+  'align',
+  'decode',
+  'luma',
+  'chroma',
+  'detail',
+] as const;
 
 export type InterpolationModels = Record<(typeof MODEL_NAMES)[number], Model>;
 

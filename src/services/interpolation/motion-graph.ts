@@ -13,31 +13,51 @@ interface Estimate {
   state: Value;
 }
 
+interface PyramidLevel {
+  first: Value;
+  second: Value;
+  size: Size;
+}
+
 /** Estimates the motion between two reduced images, coarse to fine. */
 export function buildMotionGraph(
-  { imageSize, cellSize }: InterpolationLayout,
+  { imageSize, cellSize, finestMotionModel }: InterpolationLayout,
   models: InterpolationModels,
 ): Graph {
   const builder = new GraphBuilder();
   const first = addPlanesInput(builder, 'first', CHANNELS.image, imageSize);
   const second = addPlanesInput(builder, 'second', CHANNELS.image, imageSize);
   const matched = addExposureMatch(builder, second, first);
-  const { flow, state } = addPyramid(builder, models.motion, first, matched, imageSize);
+  const finestLevel = { first, second: matched, size: imageSize };
+  const coarser = addCoarserLevels(builder, models.motion, finestLevel);
+  const { flow, state } = addRefinement(builder, models[finestMotionModel], finestLevel, coarser);
   const statistics = addMotionStatistics(builder, { first, second, flow }, cellSize);
   return builder.build('interpolation motion', { flow, state, statistics });
 }
 
-function addPyramid(builder: GraphBuilder, model: Model, first: Value, second: Value, size: Size): Estimate {
+/** Returns the estimate from which the given level starts. */
+function addCoarserLevels(
+  builder: GraphBuilder,
+  model: Model,
+  { first, second, size }: PyramidLevel,
+): Estimate {
   const coarserSize = listLevelSizes(size)[1];
-  const coarser = coarserSize
-    ? addPyramid(
-        builder,
-        model,
-        addHalving(builder, first, CHANNELS.image, coarserSize),
-        addHalving(builder, second, CHANNELS.image, coarserSize),
-        coarserSize,
-      )
-    : { flow: addZeros(builder, CHANNELS.flow), state: addZeros(builder, CHANNELS.state) };
+  if (!coarserSize)
+    return { flow: addZeros(builder, CHANNELS.flow), state: addZeros(builder, CHANNELS.state) };
+  const level = {
+    first: addHalving(builder, first, CHANNELS.image, coarserSize),
+    second: addHalving(builder, second, CHANNELS.image, coarserSize),
+    size: coarserSize,
+  };
+  return addRefinement(builder, model, level, addCoarserLevels(builder, model, level));
+}
+
+function addRefinement(
+  builder: GraphBuilder,
+  model: Model,
+  { first, second, size }: PyramidLevel,
+  coarser: Estimate,
+): Estimate {
   const inputs = {
     first,
     second,

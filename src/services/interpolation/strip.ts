@@ -40,8 +40,9 @@ export class Strip {
   /** A grid on the strip's rows, with `width` columns of which `columnCount` span the frame. */
   private addRowGrid(columnCount: number, width: number): Value {
     const { builder, planeSize } = this;
-    const rowStep = builder.addFloats([0, 2 / planeSize.height], [1, 2, 1, 1]);
     const topGrid = addGrid(builder, { ...planeSize, width: columnCount }, { ...this.size, width });
+    if (this.hasAllRows) return topGrid;
+    const rowStep = builder.addFloats([0, 2 / planeSize.height], [1, 2, 1, 1]);
     return builder.addNode('Add', [topGrid, builder.addNode('Mul', [this.startRow, rowStep])]);
   }
 
