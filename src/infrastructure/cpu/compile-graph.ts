@@ -23,8 +23,13 @@ export function compileGraph(graph: Graph): CompiledGraph {
     name: output.name,
     ...getOutputLayout(output),
   }));
-  const encoded = encodeGraph(removeDeadCode(rewriteGraph(liveGraph, typed)));
+  const rewritten = removeDeadCode(rewriteGraph(liveGraph, typed));
+  const encoded = encodeGraph(rewritten);
   const bytes = new Uint8Array(allocateHostMemory(encoded.length));
   bytes.set(encoded);
-  return { model: { id: modelCount++, bytes }, inputs: graph.inputs, outputs };
+  return {
+    model: { id: modelCount++, bytes, nodeCount: rewritten.nodes.length },
+    inputs: graph.inputs,
+    outputs,
+  };
 }

@@ -8,7 +8,7 @@ export interface GraphRunner {
 
 export interface RunRequest {
   /** Equal `id`s mean equal `bytes`. */
-  model: { id: number; bytes: Uint8Array };
+  model: { id: number; bytes: Uint8Array; nodeCount: number };
   inputs: Record<string, TensorLayout & { bytes: Uint8Array }>;
   /** Shared memory into which the runner writes outputs. Empty without cross-origin isolation. */
   sharedOutputs: Record<string, Uint8Array>;

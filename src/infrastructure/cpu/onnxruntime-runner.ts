@@ -9,9 +9,16 @@ type Runtime = Pick<typeof OnnxRuntime, 'env' | 'InferenceSession' | 'Tensor'>;
 /** Above the number of graphs in a job that uses every stage. */
 const MAX_SESSION_COUNT = 96;
 
+/**
+ * The sequential mode reshapes tensors without a copy, but its plan for reusing buffers doubles the start-up time
+ * of a longer graph. With one thread, the parallel mode differs only in skipping that plan.
+ */
+const MAX_SEQUENTIAL_NODE_COUNT = 1000;
+
 const SESSION_OPTIONS: OnnxRuntime.InferenceSession.SessionOptions = {
   executionProviders: ['wasm'],
-  graphOptimizationLevel: 'all',
+  // Every worker would spend time on optimising every graph, and ours run no faster for it.
+  graphOptimizationLevel: 'disabled',
   // An arena would keep the peak memory of every cached session allocated.
   enableCpuMemArena: false,
   logSeverityLevel: 3,
@@ -26,9 +33,12 @@ export function createOnnxRuntimeRunner(runtime: Runtime): GraphRunner {
     (evicted) => void evicted.then((session) => session.release()),
   );
 
-  async function getSession({ id, bytes }: RunRequest['model']) {
+  async function getSession({ id, bytes, nodeCount }: RunRequest['model']) {
+    const executionMode = nodeCount > MAX_SEQUENTIAL_NODE_COUNT ? 'parallel' : 'sequential';
     try {
-      return await sessions.getOrCreate(id, () => runtime.InferenceSession.create(bytes, SESSION_OPTIONS));
+      return await sessions.getOrCreate(id, () =>
+        runtime.InferenceSession.create(bytes, { ...SESSION_OPTIONS, executionMode }),
+      );
     } catch (error) {
       sessions.delete(id);
       throw error;

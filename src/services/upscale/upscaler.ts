@@ -81,7 +81,9 @@ async function createPlaneResizer(
   tiling: TilingOptions,
   addEncoderPlanes: (builder: GraphBuilder, strip: Value, stripSize: Size) => Value[],
 ): Promise<PlaneResizer> {
-  const plan = planStrips(session, getStripConstraints(resize), tiling);
+  // Without an enlarger, a strip is too little work to repay its round trip to a worker.
+  const concurrency = resize.enlarger ? session.concurrency : 1;
+  const plan = planStrips({ concurrency }, getStripConstraints(resize), tiling);
   const builder = new StripGraphBuilder();
   const stripSize = { width: resize.outputSize.width, height: plan.stripHeight };
   const encoderPlanes = addEncoderPlanes(builder, addResizedStrip(builder, resize, plan), stripSize);

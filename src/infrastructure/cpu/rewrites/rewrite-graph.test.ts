@@ -8,6 +8,15 @@ function defineConvolution(attributes: Attributes): DefineGraph {
   return (builder) => builder.addConvolution(builder.addFloatInput(1, 8, 35, 31), [3, 8, 3, 3], attributes);
 }
 
+function defineLinearResize(height: number, width: number): DefineGraph {
+  return (builder) =>
+    builder.addNode(
+      'Resize',
+      [builder.addFloatInput(1, 2, 9, 7), '', '', builder.addIntegers([1, 2, height, width])],
+      { mode: 'linear' },
+    );
+}
+
 const CASES: Record<string, DefineGraph> = {
   'padded Conv': defineConvolution({}),
   'unpadded Conv': defineConvolution({ pads: [0, 0, 0, 0] }),
@@ -20,12 +29,11 @@ const CASES: Record<string, DefineGraph> = {
     builder.addNode('DepthToSpace', [builder.addFloatInput(1, 12, 3, 5)], { blocksize: 2 }),
   'CRD DepthToSpace': (builder) =>
     builder.addNode('DepthToSpace', [builder.addFloatInput(1, 12, 3, 5)], { blocksize: 2, mode: 'CRD' }),
-  'linear Resize': (builder) =>
-    builder.addNode(
-      'Resize',
-      [builder.addFloatInput(1, 2, 5, 7), '', '', builder.addIntegers([1, 2, 23, 18])],
-      { mode: 'linear' },
-    ),
+  'linear Resize': defineLinearResize(120, 180),
+  'linear Resize to prime sizes': defineLinearResize(131, 127),
+  'linear Resize of the width alone': defineLinearResize(9, 1920),
+  'ReduceSum over channels': (builder) =>
+    builder.addNode('ReduceSum', [builder.addFloatInput(1, 3, 5, 7), builder.addIntegers([1])]),
   Clip: (builder) => builder.addNode('Clip', [builder.addFloatInput(3, 7), -0.2, 0.4]),
 };
 

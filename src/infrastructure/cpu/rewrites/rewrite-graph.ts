@@ -1,6 +1,7 @@
 import type { Graph, GraphNode } from '../../../domain/graph/graph';
 import { GraphBuilder } from '../../../domain/graph/graph-builder';
 import type { TypedGraph, TypedNode } from '../../onnx/typed-graph';
+import { rewriteChannelSum } from './channel-sum';
 import { rewriteClip } from './clip';
 import { rewriteDepthToSpace } from './depth-to-space';
 import { rewriteLinearResize } from './linear-resize';
@@ -11,6 +12,7 @@ const RULES: Record<string, RewriteRule> = {
   Clip: rewriteClip,
   Conv: rewriteConvolution,
   DepthToSpace: rewriteDepthToSpace,
+  ReduceSum: rewriteChannelSum,
   Resize: rewriteLinearResize,
 };
 
@@ -33,10 +35,10 @@ function rewriteNode(node: GraphNode, typed: TypedNode): Pick<Graph, 'constants'
 
   const output = node.outputs[0]!;
   function resolveName(name: string): string {
-    if (name === 'result') return output;
+    if (name === result) return output;
     return name && (node.inputs[placeholders.indexOf(name)] ?? `${output}/${name}`);
   }
-  const { constants, nodes } = builder.build(output, { result });
+  const { constants, nodes } = builder.build(output, {});
   return {
     constants: constants.map((constant) => ({ ...constant, name: resolveName(constant.name) })),
     nodes: nodes.map((added) => ({
