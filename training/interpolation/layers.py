@@ -89,7 +89,10 @@ def create_head(input_count: int, output_count: int, size: int = 1) -> nn.Conv2d
 
 
 class ContextBlock(nn.Module):
-    """A residual branch at half size: a wide receptive field for a quarter of the cost."""
+    """A residual branch at half size: a wide receptive field for a quarter of the cost.
+
+    It is enlarged bilinearly. A pixel shuffle leaves a checkerboard, which long vectors make visible.
+    """
 
     def __init__(self, channel_count: int, context_count: int):
         super().__init__()
@@ -98,12 +101,12 @@ class ContextBlock(nn.Module):
             create_convolution(context_count, context_count),
             create_convolution(context_count, context_count, dilation=2),
         )
-        self.expand = nn.Conv2d(context_count, channel_count * 4, 1)
+        self.expand = nn.Conv2d(context_count, channel_count, 1)
 
     def forward(self, features: Tensor) -> Tensor:
         context = self.reduce(features)
         context = context + self.body(context)
-        return features + functional.pixel_shuffle(self.expand(context), 2)
+        return features + upsample(self.expand(context))
 
 
 def measure_distance(difference: Tensor) -> Tensor:

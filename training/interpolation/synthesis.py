@@ -182,7 +182,7 @@ class AlignNetwork(nn.Module):
         self.reduce = create_convolution(16, 32, size=4, stride=2)
         self.project = nn.Conv2d(BLEND_FEATURE_COUNT, 32, 1)
         self.body = nn.Sequential(ContextBlock(32, 32), create_convolution(32, 32))
-        self.expand = nn.Conv2d(32, 64, 1)
+        self.expand = nn.Conv2d(32, 16, 1)
         self.output_counts = [5, 4, CONTROL_COUNT, 1]
         self.head = create_head(16, sum(self.output_counts), size=3)
         self.head.bias.data[0] = 1.2
@@ -233,7 +233,7 @@ class AlignNetwork(nn.Module):
             picture = mix(from_first, from_second, torch.sigmoid(controls[:, :1]))
         fine = self.encoder(concatenate_features(evidence))
         coarse = self.body(self.reduce(fine) + self.project(features))
-        hidden = functional.leaky_relu(fine + functional.pixel_shuffle(self.expand(coarse), 2), 0.1)
+        hidden = functional.leaky_relu(fine + upsample(self.expand(coarse)), 0.1)
         output = self.head(hidden).contiguous()
         logits, residual, control_changes, clarity = output.split(self.output_counts, 1)
 
