@@ -19,10 +19,6 @@ export function getByteLength({ type, shape }: TensorLayout): number {
   return countElements(shape) * TYPED_ARRAYS[type].BYTES_PER_ELEMENT;
 }
 
-export function viewBytes({ buffer, byteOffset, byteLength }: ArrayBufferView): Uint8Array {
-  return new Uint8Array(buffer, byteOffset, byteLength);
-}
-
 export function getOutputLayout({ name, type, shape }: TypedValue): TensorLayout {
   if (type === 'bool' || type === 'int64') throw new Error(`Output "${name}" has unsupported type ${type}`);
   return { type, shape };

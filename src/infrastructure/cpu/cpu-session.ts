@@ -1,10 +1,11 @@
 import { AppError, toAppError } from '../../domain/errors';
 import type { Graph, Shape, TensorType } from '../../domain/graph/graph';
 import type { ComputeSession, DownloadRequest, Program, Tensor } from '../../domain/ports/compute';
+import { toBytes } from '../bitstream/bytes';
 import type { LruCache } from '../compute/lru-cache';
 import { PendingOperations } from '../compute/pending-operations';
 import { planConcatRows, planSliceRows, type RowCopyPlan } from '../compute/row-copies';
-import { orderInputs, validateDownload, validateUpload, viewBytes } from '../compute/tensor-layout';
+import { orderInputs, validateDownload, validateUpload } from '../compute/tensor-layout';
 import { getGraphKey } from '../onnx/graph-key';
 import { compileGraph, type CompiledGraph } from './compile-graph';
 import { CpuTask } from './cpu-task';
@@ -42,7 +43,7 @@ export class CpuSession implements ComputeSession {
   upload(data: ArrayBufferView, type: TensorType, shape: Shape): Tensor {
     validateUpload(data, { type, shape });
     const tensor = new CpuTensor({ type, shape }, this.memory);
-    tensor.getBytes().set(viewBytes(data));
+    tensor.getBytes().set(toBytes(data));
     return tensor;
   }
 
@@ -57,7 +58,7 @@ export class CpuSession implements ComputeSession {
   async download(requests: DownloadRequest[]): Promise<void> {
     requests.forEach(validateDownload);
     const tensors = requests.map(({ tensor }) => tensor as CpuTensor);
-    const destinations = requests.map(({ destination }) => viewBytes(destination));
+    const destinations = requests.map(({ destination }) => toBytes(destination));
     const task = new CpuTask(tensors, []);
     const copyTensors = () => {
       this.operations.throwIfAborted();

@@ -1,6 +1,7 @@
 import type * as OnnxRuntime from 'onnxruntime-web';
+import { toBytes } from '../bitstream/bytes';
 import { LruCache } from '../compute/lru-cache';
-import { TYPED_ARRAYS, viewBytes } from '../compute/tensor-layout';
+import { TYPED_ARRAYS } from '../compute/tensor-layout';
 import { countElements } from '../onnx/shapes';
 import type { GraphRunner, RunRequest } from './graph-runner';
 
@@ -58,7 +59,7 @@ export function createOnnxRuntimeRunner(runtime: Runtime): GraphRunner {
       });
       const copiedOutputs: Record<string, Uint8Array> = {};
       for (const [name, tensor] of Object.entries(await session.run(Object.fromEntries(feeds)))) {
-        const bytes = viewBytes(tensor.data as ArrayBufferView);
+        const bytes = toBytes(tensor.data as ArrayBufferView);
         if (sharedOutputs[name]) sharedOutputs[name].set(bytes);
         else copiedOutputs[name] = bytes;
       }

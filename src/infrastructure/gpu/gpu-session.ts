@@ -2,16 +2,11 @@ import { roundUp } from '../../domain/geometry';
 import { AppError } from '../../domain/errors';
 import type { Graph, Shape, TensorType } from '../../domain/graph/graph';
 import type { ComputeSession, DownloadRequest, Program, Tensor } from '../../domain/ports/compute';
+import { toBytes } from '../bitstream/bytes';
 import { PendingOperations } from '../compute/pending-operations';
 import { PooledTensor } from '../compute/pooled-tensor';
 import { planConcatRows, planSliceRows, type RowCopyPlan } from '../compute/row-copies';
-import {
-  orderInputs,
-  validateDownload,
-  validateUpload,
-  viewBytes,
-  type TensorLayout,
-} from '../compute/tensor-layout';
+import { orderInputs, validateDownload, validateUpload, type TensorLayout } from '../compute/tensor-layout';
 import { MAP_MODE_READ, WORD_BYTES } from './buffer-usage';
 import { CommandQueue } from './command-queue';
 import { copyBytes } from './copy-bytes';
@@ -133,7 +128,7 @@ export class GpuSession implements ComputeSession {
     this.operations.throwIfAborted();
     const mapped = readback.getMappedRange(0, totalLength);
     for (const { targetOffset, destination } of regions) {
-      viewBytes(destination).set(new Uint8Array(mapped, targetOffset, destination.byteLength));
+      toBytes(destination).set(new Uint8Array(mapped, targetOffset, destination.byteLength));
     }
     readback.unmap();
     memory.readbacks.release(readback);

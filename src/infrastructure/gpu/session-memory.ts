@@ -1,5 +1,5 @@
+import { toBytes } from '../bitstream/bytes';
 import { BufferPool, type BufferProvider } from '../compute/buffer-pool';
-import { viewBytes } from '../compute/tensor-layout';
 import { BUFFER_USAGES, WORD_BYTES } from './buffer-usage';
 import type { CommandQueue } from './command-queue';
 import type { DeviceContext } from './device-context';
@@ -24,7 +24,7 @@ export class SessionMemory {
   /** Writes `data`, of any length, to the start of a buffer from `uploads` or `uniforms`. */
   writeBuffer(buffer: GPUBuffer, data: ArrayBufferView): void {
     const { queue } = this.context.device;
-    const bytes = viewBytes(data);
+    const bytes = toBytes(data);
     const alignedLength = bytes.length - (bytes.length % WORD_BYTES);
     if (alignedLength > 0) queue.writeBuffer(buffer, 0, bytes.buffer, bytes.byteOffset, alignedLength);
     if (alignedLength < bytes.length) {

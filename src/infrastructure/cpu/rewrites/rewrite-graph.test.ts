@@ -34,6 +34,8 @@ const CASES: Record<string, DefineGraph> = {
   'linear Resize of the width alone': defineLinearResize(9, 1920),
   'ReduceSum over channels': (builder) =>
     builder.addNode('ReduceSum', [builder.addFloatInput(1, 3, 5, 7), builder.addIntegers([1])]),
+  Relu: (builder) => builder.addNode('Relu', [builder.addFloatInput(3, 7)]),
+  LeakyRelu: (builder) => builder.addNode('LeakyRelu', [builder.addFloatInput(3, 7)], { alpha: 0.1 }),
   Clip: (builder) => builder.addNode('Clip', [builder.addFloatInput(3, 7), -0.2, 0.4]),
 };
 

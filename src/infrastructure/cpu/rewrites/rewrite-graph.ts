@@ -1,6 +1,7 @@
 import type { Graph, GraphNode } from '../../../domain/graph/graph';
 import { GraphBuilder } from '../../../domain/graph/graph-builder';
 import type { TypedGraph, TypedNode } from '../../onnx/typed-graph';
+import { rewriteLeakyRelu, rewriteRelu } from './activations';
 import { rewriteChannelSum } from './channel-sum';
 import { rewriteClip } from './clip';
 import { rewriteDepthToSpace } from './depth-to-space';
@@ -12,7 +13,9 @@ const RULES: Record<string, RewriteRule> = {
   Clip: rewriteClip,
   Conv: rewriteConvolution,
   DepthToSpace: rewriteDepthToSpace,
+  LeakyRelu: rewriteLeakyRelu,
   ReduceSum: rewriteChannelSum,
+  Relu: rewriteRelu,
   Resize: rewriteLinearResize,
 };
 
