@@ -79,3 +79,12 @@ export function measureSharpness(plane: Plane): number {
     height: plane.height - 1,
   });
 }
+
+/** Root mean square second difference along rows, in 8-bit codes. Fine patterns raise it; gradients do not. */
+export function measureCurvature(plane: Plane): number {
+  const getValue = toPattern(plane);
+  return measureError(plane, (x, y) => 2 * getValue(x + 1, y) - getValue(x + 2, y), {
+    width: plane.width - 2,
+    height: plane.height,
+  });
+}

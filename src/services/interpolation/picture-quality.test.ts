@@ -3,6 +3,7 @@ import { CLIP_SIZE, interpolateClip, toChromaPattern } from '../../../test/suppo
 import {
   createPan,
   createTexture,
+  measureCurvature,
   measureError,
   measureMean,
   measureSharpness,
@@ -22,8 +23,8 @@ const WHITE = 235 / 255;
 
 describe.each(ACCURACIES)('a made frame at %s accuracy', (accuracy) => {
   /** The frame halfway between the middle two of four. */
-  async function makeMiddleFrame(scene: Scene) {
-    const frames = await interpolateClip([0, 1, 2, 3].map(scene), { accuracy });
+  async function makeMiddleFrame(scene: Scene, size = CLIP_SIZE) {
+    const frames = await interpolateClip([0, 1, 2, 3].map(scene), { accuracy, size });
     return frames[2 * MIDPOINT]!;
   }
 
@@ -45,6 +46,13 @@ describe.each(ACCURACIES)('a made frame at %s accuracy', (accuracy) => {
     const { luma } = await makeMiddleFrame(scene);
     const straightPathError = measureError(luma, pan((0.5 + 2) / 2));
     expect(measureError(luma, scene(MIDPOINT))).toBeLessThan(straightPathError / 2);
+  });
+
+  it('adds no dot pattern to a blurred picture that accelerates fast', async () => {
+    const blurredPan = createPan((x, y) => texture(x / 8, y / 8), 30, 10);
+    const scene: Scene = (time) => blurredPan((time - 1) ** 2);
+    const { luma } = await makeMiddleFrame(scene, { width: 384, height: 216 });
+    expect(measureCurvature(luma)).toBeLessThan(1.1 * measureCurvature(renderPlane(scene(MIDPOINT), luma)));
   });
 
   it('keeps a fast object whole against its background', async () => {
