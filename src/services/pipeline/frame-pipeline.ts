@@ -1,9 +1,10 @@
 import { allocateFrameBuffer, type FrameBuffer, type RawFrame } from '../../domain/frame';
-import { clamp, countPixels } from '../../domain/geometry';
+import { clamp, countPixels, type Size } from '../../domain/geometry';
 import type { JobSettings } from '../../domain/job';
 import { createDenoiseStage } from '../denoise/denoise-stage';
 import { createFrameUploader } from '../frames/frame-uploader';
 import { createInterpolationStage } from '../interpolation/interpolation-stage';
+import { createUpscaleStage } from '../upscale/upscale-stage';
 import { createUpscaler } from '../upscale/upscaler';
 import { releasePicture, type StageContext, type TensorFrame, type UpscalerOptions } from './stage';
 
@@ -18,8 +19,11 @@ export interface PipelineOptions extends UpscalerOptions, Pick<JobSettings, 'den
 /** Output pixels in flight at once: one 8K frame, which keeps a job of that size within the memory of a phone. */
 const IN_FLIGHT_PIXEL_BUDGET = 7680 * 4320;
 
+/** The stages hold several frames of each size as floats. 1080p in and 4K out stay under 1 GB. */
+const UPSCALE_FIRST_PIXEL_BUDGET = 1920 * 1080 + 3840 * 2160;
+
 /**
- * The one path from decoded frames to encoder input: upload, denoise, interpolate, upscale.
+ * The one path from decoded frames to encoder input: upload, denoise, upscale and interpolate.
  * An output frame's `data` is valid until the next frame is requested.
  */
 export async function* enhanceFrames(
@@ -27,12 +31,27 @@ export async function* enhanceFrames(
   source: FrameSource,
   options: PipelineOptions,
 ): AsyncGenerator<RawFrame> {
-  const { denoise, targetFps, onlyTimestampUs } = options;
+  const { denoise, targetFps, outputSize, onlyTimestampUs } = options;
+  let { size } = context;
   let frames = uploadFrames(context, source, options.interlaced);
   if (denoise) frames = (await createDenoiseStage(context))(frames);
-  if (targetFps !== 'original') frames = (await createInterpolationStage(context, { targetFps }))(frames);
+  if (targetFps !== 'original') {
+    if (shouldUpscaleFirst(size, outputSize)) {
+      frames = (await createUpscaleStage(context, outputSize))(frames);
+      size = outputSize;
+    }
+    frames = (await createInterpolationStage({ ...context, size }, { targetFps }))(frames);
+  }
   if (onlyTimestampUs !== undefined) frames = selectFrame(frames, onlyTimestampUs);
-  yield* upscaleFrames(context, frames, options);
+  yield* downloadFrames({ ...context, size }, frames, options);
+}
+
+/** The upscaler then runs on source frames only, and reads their aliasing before a warp has blurred it. */
+function shouldUpscaleFirst(inputSize: Size, outputSize: Size): boolean {
+  const [inputPixelCount, outputPixelCount] = [countPixels(inputSize), countPixels(outputSize)];
+  return (
+    outputPixelCount > inputPixelCount && inputPixelCount + outputPixelCount <= UPSCALE_FIRST_PIXEL_BUDGET
+  );
 }
 
 async function* uploadFrames(
@@ -56,8 +75,8 @@ async function* selectFrame(
   }
 }
 
-/** Keeps several frames enqueued, so that decoding, compute and encoding overlap. */
-async function* upscaleFrames(
+/** Resizes and downloads several frames at a time, so that decoding, compute and encoding overlap. */
+async function* downloadFrames(
   context: StageContext,
   frames: AsyncIterable<TensorFrame>,
   { outputSize, pixelFormat }: UpscalerOptions,

@@ -1,7 +1,8 @@
 import type { Size } from '../../domain/geometry';
 import type { Value } from '../../domain/graph/graph-builder';
+import type { ComputeSession } from '../../domain/ports/compute';
 import type { StripGraphBuilder, StripWindow } from '../tiling/strip-graph-builder';
-import type { StripConstraints, StripPlan } from '../tiling/strips';
+import { planStrips, type StripPlan, type TilingOptions } from '../tiling/strips';
 import { createResamplingFilter, type AxisMapping, type Kernel } from './resampling-filter';
 import { addHorizontalResampling, addVerticalResampling } from './resampling-graph';
 
@@ -29,11 +30,15 @@ export interface PlaneResize {
 
 const NO_ENLARGER: Enlarger = { factor: 1, radius: 0, channelCount: 1, addToGraph: (_, plane) => plane };
 
-/** Constraints on strips of the output plane. */
-export function getStripConstraints(resize: PlaneResize): StripConstraints {
+/** Divides the output plane into strips. */
+export function planResizeStrips(
+  session: ComputeSession,
+  resize: PlaneResize,
+  tiling?: TilingOptions,
+): StripPlan {
   const { channelCount, inputSize, outputSize, vertical, kernel, enlarger = NO_ENLARGER } = resize;
   const enlargerSamplesPerRow = enlarger.channelCount * inputSize.width * vertical.step;
-  return {
+  const constraints = {
     rowCount: outputSize.height,
     // At a whole scale, a strip then starts on an input row and needs no resampling.
     alignment: enlarger.factor,
@@ -41,6 +46,8 @@ export function getStripConstraints(resize: PlaneResize): StripConstraints {
     bytesPerRow:
       Float32Array.BYTES_PER_ELEMENT * Math.max(enlargerSamplesPerRow, channelCount * outputSize.width),
   };
+  // Without an enlarger, a strip is too little work to repay its round trip to a worker.
+  return planStrips({ concurrency: resize.enlarger ? session.concurrency : 1 }, constraints, tiling);
 }
 
 /** Adds the input `plane`, and returns one strip of the resized plane. */
