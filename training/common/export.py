@@ -81,6 +81,8 @@ class ModelWriter:
                 tensor = self.add_node("Add", residual, self.add_crop(tensor, 2))
             elif isinstance(layer, nn.ReLU):
                 tensor = self.add_node("Relu", tensor)
+            elif isinstance(layer, nn.Hardtanh):
+                tensor = self.add_node("Clip", tensor, layer.min_val, layer.max_val)
             else:
                 tensor = self.add_convolution(tensor, layer.weight, layer.bias, dilations=layer.dilation)
         return tensor

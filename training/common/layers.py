@@ -50,16 +50,6 @@ class ResidualBlock(nn.Module):
         return residual + crop_border(features, 0 if self.training else 2)
 
 
-def create_trunk(
-    channel_count: int, layer_count: int, is_residual: bool, expansion: int = 1
-) -> nn.Sequential:
-    """Returns `layer_count` 3x3 convolutions with their activations."""
-    if is_residual:
-        return nn.Sequential(*(ResidualBlock(channel_count, expansion) for _ in range(layer_count // 2)))
-    trunk = nn.Sequential(nn.ReLU())
-    for _ in range(layer_count):
-        convolution = TiledConv(channel_count, channel_count, 3)
-        nn.init.xavier_uniform_(convolution.weight)
-        nn.init.zeros_(convolution.bias)
-        trunk.extend([convolution, nn.ReLU(inplace=True)])
-    return trunk
+def create_residual_trunk(channel_count: int, layer_count: int, expansion: int = 1) -> nn.Sequential:
+    """Returns `layer_count` 3x3 convolutions in residual pairs."""
+    return nn.Sequential(*(ResidualBlock(channel_count, expansion) for _ in range(layer_count // 2)))

@@ -12,7 +12,7 @@ import torch
 from torch import nn
 from torch.nn import functional
 
-from training.common.layers import TiledConv, create_trunk, crop_to_match
+from training.common.layers import TiledConv, create_residual_trunk, crop_to_match
 
 PACKED_CHANNEL_COUNT = 6
 # Channels through which the gate network passes its noise estimate to the spatial network.
@@ -84,7 +84,7 @@ class DenoiseNetwork(nn.Module):
             TiledConv(gate_width, self.neighbor_count + CONTEXT_CHANNEL_COUNT, 3),
         )
         self.stem = nn.Conv2d(2 * PACKED_CHANNEL_COUNT + CONTEXT_CHANNEL_COUNT, architecture.channel_count, 3)
-        self.trunk = create_trunk(architecture.channel_count, architecture.layer_count, is_residual=True)
+        self.trunk = create_residual_trunk(architecture.channel_count, architecture.layer_count)
         self.head = TiledConv(architecture.channel_count, PACKED_CHANNEL_COUNT, 3)
         self.shrinkage = TiledConv(architecture.channel_count, architecture.channel_count, 1)
         nn.init.zeros_(self.head.weight)

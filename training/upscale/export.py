@@ -8,13 +8,14 @@ from pathlib import Path
 
 import onnxruntime
 import torch
+from torch import nn
 from torch.nn import functional
 
 from training.common.arguments import create_network_parser
 from training.common.export import ModelWriter, count_weights
 from training.upscale.network import (
     FEATURE_GAIN,
-    INTERPOLATION_KERNEL_SIZE,
+    LUMA_KERNEL_SIZE,
     UpscaleNetwork,
     load_network,
 )
@@ -34,9 +35,15 @@ def export_network(network: UpscaleNetwork, path: Path) -> None:
     stem_weight = network.stem.compute_weight() * FEATURE_GAIN
     features = writer.add_convolution(luma, stem_weight, network.stem.bias)
     features = writer.add_layers(features, network.trunk)
+    if network.filters:
+        filter_radius = LUMA_KERNEL_SIZE // 2 + network.head.kernel_size[0] // 2
+        responses = writer.add_convolution(
+            writer.add_crop(luma, radius - filter_radius), network.filters.compute_weight() * FEATURE_GAIN
+        )
+        features = writer.add_node("Mul", features, responses)
     residual = writer.add_convolution(features, network.head.weight / FEATURE_GAIN, head_bias)
     interpolated = writer.add_convolution(
-        writer.add_crop(luma, radius - INTERPOLATION_KERNEL_SIZE // 2),
+        writer.add_crop(luma, radius - LUMA_KERNEL_SIZE // 2),
         network.compute_interpolation_weight(),
     )
     writer.add_output("phases", writer.add_node("Add", interpolated, residual), network.factor**2)
@@ -44,7 +51,7 @@ def export_network(network: UpscaleNetwork, path: Path) -> None:
         path,
         factor=network.factor,
         radius=radius,
-        channel_count=network.max_channel_count,
+        channel_count=max(layer.out_channels for layer in network.modules() if isinstance(layer, nn.Conv2d)),
         multiply_adds=count_weights(network),
     )
 

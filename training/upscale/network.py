@@ -8,40 +8,59 @@ import torch
 from torch import nn
 from torch.nn import functional
 
-from training.common.layers import TiledConv, ZeroSumConv, create_trunk, crop_border, crop_to_match
+from training.common.layers import TiledConv, ZeroSumConv, create_residual_trunk, crop_border, crop_to_match
 
-INTERPOLATION_KERNEL_SIZE = 5
+# The size of every kernel that reads luma directly.
+LUMA_KERNEL_SIZE = 5
 # Local differences between samples are about 1/8 of the range; this brings them to about 1.
 FEATURE_GAIN = 8
+RESIDUAL_EXPANSION = 2
+INITIAL_GATE = 0.3
 
 
 @dataclass(frozen=True)
 class Architecture:
+    stem_channel_count: int
     channel_count: int
     layer_count: int
-    is_residual: bool = False
-    expansion: int = 1
-    stem_kernel_size: int = 5
+    is_gated: bool
+    """The trunk only weighs the responses of linear filters, which suits a network with few weights."""
     head_kernel_size: int = 3
 
 
 ARCHITECTURES = {
-    "normal": Architecture(channel_count=8, layer_count=4),
-    "medium": Architecture(channel_count=16, layer_count=3),
-    "high": Architecture(channel_count=16, layer_count=12, is_residual=True, expansion=2),
+    "normal": Architecture(stem_channel_count=20, channel_count=8, layer_count=3, is_gated=True),
+    "medium": Architecture(stem_channel_count=32, channel_count=16, layer_count=3, is_gated=True),
+    "high": Architecture(stem_channel_count=16, channel_count=16, layer_count=12, is_gated=False),
 }
 
 
 def get_architecture(accuracy: str, factor: int) -> Architecture:
     if accuracy == "normal" and factor > 2:
-        # The head grows with the square of `factor`; smaller kernels keep the total under 3,000.
-        return replace(ARCHITECTURES[accuracy], stem_kernel_size=3, head_kernel_size=1)
+        # The head grows with the square of `factor`; this keeps the total under 3,000 multiply-adds.
+        return replace(ARCHITECTURES[accuracy], stem_channel_count=16, head_kernel_size=1)
     return ARCHITECTURES[accuracy]
+
+
+def create_gate_trunk(architecture: Architecture) -> nn.Sequential:
+    """Returns layers that map the stem's features to one gain from -1 to 1 for each channel."""
+    channel_count = architecture.channel_count
+    trunk = nn.Sequential(nn.ReLU(), TiledConv(architecture.stem_channel_count, channel_count, 1))
+    for _ in range(architecture.layer_count):
+        convolution = TiledConv(channel_count, channel_count, 3)
+        # Starting near the identity keeps the units of so narrow a layer active.
+        convolution.weight.data *= 0.5
+        convolution.weight.data[:, :, 1, 1] += torch.eye(channel_count) * 0.8
+        trunk.extend([nn.ReLU(), convolution])
+    for convolution in trunk[1::2]:
+        nn.init.zeros_(convolution.bias)
+    nn.init.constant_(trunk[-1].bias, INITIAL_GATE)
+    return trunk.append(nn.Hardtanh())
 
 
 def create_bicubic_kernels(factor: int) -> torch.Tensor:
     """Returns one kernel per output phase, shaped [factor * factor, 1, 5, 5]."""
-    size = INTERPOLATION_KERNEL_SIZE
+    size = LUMA_KERNEL_SIZE
     impulses = torch.eye(size * size).view(-1, 1, size, size)
     responses = functional.interpolate(impulses, scale_factor=factor, mode="bicubic")
     centre = crop_border(responses, size // 2 * factor)
@@ -56,13 +75,15 @@ class UpscaleNetwork(nn.Module):
         architecture = get_architecture(accuracy, factor)
         channel_count = architecture.channel_count
         self.factor = factor
-        self.max_channel_count = max(channel_count * architecture.expansion, factor**2)
-        self.stem = ZeroSumConv(1, channel_count, architecture.stem_kernel_size)
-        self.trunk = create_trunk(
-            channel_count, architecture.layer_count, architecture.is_residual, architecture.expansion
-        )
+        self.stem = ZeroSumConv(1, architecture.stem_channel_count, LUMA_KERNEL_SIZE)
+        if architecture.is_gated:
+            self.trunk = create_gate_trunk(architecture)
+            self.filters = ZeroSumConv(1, channel_count, LUMA_KERNEL_SIZE, bias=False)
+        else:
+            self.trunk = create_residual_trunk(channel_count, architecture.layer_count, RESIDUAL_EXPANSION)
+            self.filters = None
         self.head = TiledConv(channel_count, factor**2, architecture.head_kernel_size)
-        self.interpolation = ZeroSumConv(1, factor**2, INTERPOLATION_KERNEL_SIZE, bias=False)
+        self.interpolation = ZeroSumConv(1, factor**2, LUMA_KERNEL_SIZE, bias=False)
         self.register_buffer("bicubic", create_bicubic_kernels(factor), persistent=False)
         for parameter in (self.stem.bias, self.head.weight, self.head.bias, self.interpolation.weight):
             nn.init.zeros_(parameter)
@@ -71,7 +92,11 @@ class UpscaleNetwork(nn.Module):
         return self.bicubic + self.interpolation.compute_weight()
 
     def compute_residual(self, luma: torch.Tensor) -> torch.Tensor:
-        return self.head(self.trunk(self.stem(luma * FEATURE_GAIN))) / FEATURE_GAIN
+        scaled_luma = luma * FEATURE_GAIN
+        features = self.trunk(self.stem(scaled_luma))
+        if self.filters:
+            features = features * crop_to_match(self.filters(scaled_luma), features)
+        return self.head(features) / FEATURE_GAIN
 
     def forward(self, luma: torch.Tensor) -> torch.Tensor:
         """Upscales `luma` [N, 1, H, W], less the border that unpadded convolutions consume."""

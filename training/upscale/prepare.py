@@ -126,7 +126,7 @@ def main() -> None:
     rng = np.random.default_rng(0)
     footage = load_footage(arguments.footage_directory, "validation", rng)
     write_validation_sets(footage, arguments.dataset_directory)
-    footage = load_footage(arguments.footage_directory, "train", rng)
+    footage = load_footage(arguments.footage_directory, "train", rng, GRAPHICS_PER_STILL)
     for scale in MOSAIC_COUNTS:
         write_training_set(footage, scale, arguments.dataset_directory)
 

@@ -11,7 +11,7 @@ from training.common.layers import crop_border, crop_to_match
 from training.common.metrics import compute_log_error
 from training.common.trainer import add_training_arguments, train_model
 from training.upscale.dataset import PatchSampler, resize_lanczos
-from training.upscale.network import INTERPOLATION_KERNEL_SIZE, UpscaleNetwork, transfer_weights
+from training.upscale.network import LUMA_KERNEL_SIZE, UpscaleNetwork, transfer_weights
 
 BATCH_PIXEL_COUNT = 20_000
 ERROR_FLOOR = 1e-4
@@ -21,7 +21,7 @@ class UpscaleTask:
     def __init__(self, arguments: argparse.Namespace, rng: np.random.Generator) -> None:
         self.sampler = PatchSampler(arguments.dataset_directory, f"train-{arguments.scale}x", rng)
         self.batch_size = BATCH_PIXEL_COUNT // arguments.patch_size**2
-        self.input_size = arguments.patch_size + INTERPOLATION_KERNEL_SIZE - 1
+        self.input_size = arguments.patch_size + LUMA_KERNEL_SIZE - 1
 
     def compute_loss(self, model: UpscaleNetwork) -> torch.Tensor:
         degraded, clean = self.sampler.sample_batch(self.batch_size, self.input_size)

@@ -22,7 +22,7 @@ export interface PreviewRequest extends EnhanceRequest {
 /** A multiple of 20 source pixels is an even number of output pixels at every scale step of 0.1. */
 const CROP_ALIGNMENT = 20;
 /** Keeps the networks' border effects outside the visible region. */
-const CROP_MARGIN = 12;
+const CROP_MARGIN = 16;
 
 /** Runs the export pipeline on the visible part of one frame. */
 export async function renderLivePreview(
