@@ -42,7 +42,7 @@ class MotionTask:
     def create_real_sample(self) -> tuple[np.ndarray, np.ndarray]:
         stride = self.random.choice([1, 1, 2, 2, 3])
         frames = self.clips.choose_frames([0, stride, 2 * stride])[:: self.random.choice([1, -1])]
-        crops = self.clips.crop_frames(frames, CROP_SIZE, self.random.choice([1, 2, 2, 3, 4]))
+        crops = self.clips.crop_frames(frames, CROP_SIZE, self.random.choice([2, 2, 3, 4]))
         return crops, self.teacher.compute_flows(*crops)
 
     def create_batch(self) -> tuple[Tensor, Tensor]:
