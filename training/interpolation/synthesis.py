@@ -44,6 +44,11 @@ def warp_pair(first: Tensor, second: Tensor, flows: Tensor, grid: Tensor) -> tup
     return sample(first, grid + flows[:, :2]), sample(second, grid + flows[:, 2:])
 
 
+def estimate_distance(first: Tensor, second: Tensor) -> Tensor:
+    """Estimates the L1 distance over Y, U and V from two luma planes, which take a third of the sampling."""
+    return (first - second).abs() * 1.3 + 0.003
+
+
 def extrapolate_flows(flows: Tensor, intervals: Tensor) -> Tensor:
     """Extends flows in a straight line to the outer frames.
 
@@ -104,7 +109,7 @@ class BlendNetwork(nn.Module):
             differences, vectors = [], []
             for candidate, guess in zip(candidates, [*guesses, flow * 0], strict=True):
                 to_first, to_second = candidate[:, :2], candidate[:, 2:4]
-                differences.append(torch.sub(*warp_pair(first, second, candidate[:, :4], cell_grid)))
+                differences.append(estimate_distance(*warp_pair(first, second, candidate[:, :4], cell_grid)))
                 vectors += [to_first + to_second + guess * 2, to_second - to_first - flow * 2]
             evidence = [encode_distances(differences), encode_lengths([*vectors, flow], pixel_size)]
         ranks = [candidate[:, 4:] for candidate in candidates]
@@ -126,18 +131,20 @@ class BlendNetwork(nn.Module):
     ) -> tuple[Tensor, Tensor]:
         own, near, far, extras = trajectories.split(TRAJECTORY_LAYOUT, 1)
         flows, selector_features = self.select_flows(
-            first, second, [own, near, far], extras[:, 1:2], time, cell_grid, pixel_size
+            first[:, :1], second[:, :1], [own, near, far], extras[:, 1:2], time, cell_grid, pixel_size
         )
         with torch.no_grad():
             first_grid, second_grid = cell_grid + flows[:, :2], cell_grid + flows[:, 2:]
             anchor, flow = (first_grid + second_grid) * 0.5, (second_grid - first_grid) * 0.5
             from_first, from_second = sample(first, first_grid), sample(second, second_grid)
             outer_flows = extrapolate_flows(flows, intervals)
-            from_previous, from_following = warp_pair(previous, following, outer_flows, cell_grid)
+            from_previous, from_following = warp_pair(
+                previous[:, :1], following[:, :1], outer_flows, cell_grid
+            )
             differences = [
                 from_first - from_second,
-                from_previous - from_first,
-                from_following - from_second,
+                estimate_distance(from_previous, from_first[:, :1]),
+                estimate_distance(from_following, from_second[:, :1]),
                 average_window((first[:, :1] - second[:, :1]).abs(), 2, 2),
                 from_first[:, :1] - average_window(from_first[:, :1], 3, 1),
                 from_second[:, :1] - average_window(from_second[:, :1], 3, 1),
