@@ -9,9 +9,9 @@ import numpy as np
 from torch import Tensor
 from torch.nn import functional
 
-from training.common.arguments import create_parser
-from training.common.trainer import add_training_arguments, train_model
+from training.common.trainer import train_model
 
+from .arguments import parse_training_arguments
 from .layers import encode_signed
 from .motion import (
     FULL_ARCHITECTURE,
@@ -21,7 +21,7 @@ from .motion import (
     load_motion_step,
     refine_motion,
 )
-from .train_motion import MotionTask, compute_motion_loss
+from .train_motion import LEVEL_WEIGHTS, MotionTask, compute_motion_loss
 
 STATE_WEIGHT = 0.5
 
@@ -38,12 +38,11 @@ class DistillationTask(MotionTask):
         flow, state = refine_motion(model, first, second, *coarser)
         # The trajectory network was trained on the full network's state, and reads it in this encoding.
         state_loss = functional.l1_loss(encode_signed(state, 4), encode_signed(target_state, 4))
-        return compute_motion_loss([(flow, state)], frames, target_flows) + STATE_WEIGHT * state_loss
+        motion_loss = compute_motion_loss([(flow, state)], LEVEL_WEIGHTS[:1], frames, target_flows)
+        return motion_loss + STATE_WEIGHT * state_loss
 
 
 if __name__ == "__main__":
-    parser = create_parser(__doc__, "work_directory")
-    add_training_arguments(parser)
-    arguments = parser.parse_args()
+    arguments = parse_training_arguments(__doc__)
     checkpoint = arguments.work_directory / f"{SMALL_ARCHITECTURE.name}.pt"
     train_model(MotionStep(SMALL_ARCHITECTURE), DistillationTask, checkpoint, arguments)

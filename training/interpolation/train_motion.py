@@ -9,9 +9,9 @@ import numpy as np
 import torch
 from torch import Tensor
 
-from training.common.arguments import create_parser
-from training.common.trainer import add_training_arguments, train_model
+from training.common.trainer import train_model
 
+from .arguments import parse_training_arguments
 from .footage import load_clips, load_stills
 from .layers import average_window, create_grid, create_pixel_size, resize, sample, upsample
 from .motion import FULL_ARCHITECTURE, MotionStep, estimate_motion
@@ -57,10 +57,13 @@ class MotionTask:
 
     def compute_loss(self, model: MotionStep) -> Tensor:
         frames, target_flows = self.create_batch()
-        return compute_motion_loss(estimate_motion(model, frames[:, 0], frames[:, 2]), frames, target_flows)
+        levels = estimate_motion(model, frames[:, 0], frames[:, 2])
+        return compute_motion_loss(levels, LEVEL_WEIGHTS, frames, target_flows)
 
 
-def compute_motion_loss(levels: list[tuple[Tensor, Tensor]], frames: Tensor, target_flows: Tensor) -> Tensor:
+def compute_motion_loss(
+    levels: list[tuple[Tensor, Tensor]], level_weights: list[float], frames: Tensor, target_flows: Tensor
+) -> Tensor:
     """levels holds the flow and state of the finest pyramid level, then of any coarser ones."""
     first, middle, second = frames.unbind(1)
     target = (target_flows[:, 2:] - target_flows[:, :2]) / CROP_SIZE
@@ -70,7 +73,7 @@ def compute_motion_loss(levels: list[tuple[Tensor, Tensor]], frames: Tensor, tar
     fade_error = (middle - (first + second) / 2).abs().sum(1, keepdim=True)
     importance = sample_weights * (0.5 + (average_window(fade_error, 4, 2) * 14).clamp(max=2))
     loss = 0
-    for (flow, _), weight in zip(levels, LEVEL_WEIGHTS, strict=False):
+    for (flow, _), weight in zip(levels, level_weights, strict=True):
         target, importance = resize(target, flow.shape[2:]), resize(importance, flow.shape[2:])
         error = (flow - target) * 2 / create_pixel_size(*flow.shape[2:])
         loss += weight * ((error.square().sum(1) + 1e-3) ** 0.35 * importance[:, 0]).mean()
@@ -87,8 +90,6 @@ def compute_motion_loss(levels: list[tuple[Tensor, Tensor]], frames: Tensor, tar
 
 
 if __name__ == "__main__":
-    parser = create_parser(__doc__, "work_directory")
-    add_training_arguments(parser)
-    arguments = parser.parse_args()
+    arguments = parse_training_arguments(__doc__)
     checkpoint = arguments.work_directory / f"{FULL_ARCHITECTURE.name}.pt"
     train_model(MotionStep(FULL_ARCHITECTURE), MotionTask, checkpoint, arguments)

@@ -11,9 +11,9 @@ import numpy as np
 import torch
 from torch import Tensor
 
-from training.common.arguments import create_parser
-from training.common.trainer import add_training_arguments, train_model
+from training.common.trainer import train_model
 
+from .arguments import parse_training_arguments
 from .footage import load_clips, load_stills
 from .interpolator import Crop, Synthesizer, Window, analyze_frames
 from .losses import SynthesisLoss
@@ -128,7 +128,5 @@ def create_crop(corners: list[np.ndarray]) -> Crop:
 
 
 if __name__ == "__main__":
-    parser = create_parser(__doc__, "work_directory")
-    add_training_arguments(parser)
-    arguments = parser.parse_args()
+    arguments = parse_training_arguments(__doc__)
     train_model(Synthesizer(), SynthesisTask, arguments.work_directory / "synthesis.pt", arguments)

@@ -12,9 +12,9 @@ import torch
 from training.common.trainer import limit_threads
 
 from .footage import Clip, load_clips
-from .interpolator import ACCURACIES, analyze_frames, load_synthesizer
+from .interpolator import ACCURACIES, Synthesizer, analyze_frames, load_synthesizer
 from .layers import mix
-from .motion import FULL_ARCHITECTURE, SMALL_ARCHITECTURE, load_motion_step
+from .motion import FULL_ARCHITECTURE, SMALL_ARCHITECTURE, MotionStep, load_motion_step
 from .samples import CUT_DIFFERENCE, convert_frames
 
 FRAME_COUNT = 13
@@ -22,11 +22,10 @@ MINIMUM_MEAN_DIFFERENCE = 1.5
 
 
 @torch.no_grad()
-def measure_clip(work_directory: Path, clip: Clip, stride: int) -> np.ndarray:
+def measure_clip(
+    motion: MotionStep, small_motion: MotionStep, model: Synthesizer, clip: Clip, stride: int
+) -> np.ndarray:
     """Keeps every stride-th frame. Returns the PSNR of a cross-fade and of each accuracy."""
-    motion = load_motion_step(FULL_ARCHITECTURE, work_directory)
-    small_motion = load_motion_step(SMALL_ARCHITECTURE, work_directory)
-    model = load_synthesizer(work_directory)
     height, width = (side // 8 * 8 for side in clip.frames.shape[1:3])
     start = clip.validation_range.start
     frames = convert_frames(clip.frames[start : start + FRAME_COUNT, :height, :width])
@@ -49,10 +48,13 @@ def has_continuous_motion(clip: Clip) -> bool:
 
 
 def print_scores(work_directory: Path) -> None:
+    motion = load_motion_step(FULL_ARCHITECTURE, work_directory)
+    small_motion = load_motion_step(SMALL_ARCHITECTURE, work_directory)
+    model = load_synthesizer(work_directory)
     clips = [clip for clip in load_clips(work_directory) if has_continuous_motion(clip)]
     for stride in (2, 4):
         print(f"stride {stride}: cross-fade,", ", ".join(ACCURACIES))
-        scores = {clip.name: measure_clip(work_directory, clip, stride) for clip in clips}
+        scores = {clip.name: measure_clip(motion, small_motion, model, clip, stride) for clip in clips}
         scores["mean"] = np.mean(list(scores.values()), 0)
         for name, values in scores.items():
             print(f"  {name[:24]:24}", *(f"{value:6.2f}" for value in values))
